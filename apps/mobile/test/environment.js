@@ -1,0 +1,12 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+
+const canvasKit = initializeCanvasKit();
+
+/** React Native's environment plus the CanvasKit global that Skia's Jest set-up reads. */
+module.exports = class SkiaEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.CanvasKit = await canvasKit;
+  }
+};

@@ -1,0 +1,5 @@
+const reanimated = jest.requireActual('react-native-reanimated');
+
+reanimated.setUpTests();
+
+module.exports = reanimated;
