@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import {
+  parseEnvironment,
+  type Environment,
+  type EnvironmentVariables,
+} from '../src/common/config/environment.js';
+
+/** Values for the settings that production requires. Tests and scripts use them too. */
+export const DEV_DEFAULTS = {
+  DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/sandglass',
+};
+
+export function parseDevEnvironment(variables: EnvironmentVariables): Environment {
+  return parseEnvironment({ ...DEV_DEFAULTS, ...variables });
+}
+
+const inboxPortsSchema = z.object({
+  INBOX_WEB_PORT: z.coerce.number().int().default(1080),
+  INBOX_SMTP_PORT: z.coerce.number().int().default(1025),
+});
+
+export function parseInboxPorts(variables: EnvironmentVariables) {
+  return inboxPortsSchema.parse(variables);
+}

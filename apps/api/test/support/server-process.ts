@@ -1,0 +1,57 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
+import getPort from 'get-port';
+import { DEV_DEFAULTS } from '../../dev/dev-environment.js';
+import type { EnvironmentVariables } from '../../src/common/config/environment.js';
+
+const POLL_INTERVAL_MS = 100;
+
+export interface ServerProcess {
+  baseUrl: string;
+  child: ChildProcess;
+  /** Sends SIGTERM and waits for the process to exit. */
+  stop: () => Promise<void>;
+}
+
+async function isReady(baseUrl: string): Promise<boolean> {
+  const response = await fetch(`${baseUrl}/ready`).catch(() => undefined);
+  return response?.ok ?? false;
+}
+
+/** Runs an entry point as a child process and waits until `/ready` succeeds. */
+export async function startServerProcess(
+  entryPath: 'src/main.ts' | 'dev/main.ts',
+  variables: EnvironmentVariables,
+): Promise<ServerProcess> {
+  const port = await getPort();
+  const child = spawn(
+    process.execPath,
+    ['--import', '@swc-node/register/esm-register', entryPath],
+    {
+      cwd: new URL('../..', import.meta.url),
+      env: {
+        ...DEV_DEFAULTS,
+        PORT: String(port),
+        INBOX_WEB_PORT: String(await getPort()),
+        INBOX_SMTP_PORT: String(await getPort()),
+        RATE_LIMIT_PER_MINUTE: '1000000000',
+        ...variables,
+      },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
+  const exited = once(child, 'exit');
+  const baseUrl = `http://127.0.0.1:${port}`;
+
+  while (!(await isReady(baseUrl))) {
+    if (child.exitCode !== null)
+      throw new Error(`${entryPath} exited with code ${child.exitCode}.`);
+    await delay(POLL_INTERVAL_MS);
+  }
+  const stop = async () => {
+    child.kill('SIGTERM');
+    await exited;
+  };
+  return { baseUrl, child, stop };
+}
