@@ -1,0 +1,45 @@
+import { getTimes } from 'suncalc';
+
+import { memoizeByKey } from '../common/memoize';
+import type { PlaceLocation } from '../records/place';
+import { addDays, type LocalDate } from '../time/calendar';
+import type { Interval } from '../time/instant';
+import { getDayBounds, getLocalDate, resolveLocalTime } from '../time/zonedTime';
+
+/** The interval is the date's daylight: empty in polar night, the whole date in polar day. */
+export interface Daylight extends Interval {
+  date: LocalDate;
+  /** Null when the sun does not rise, or is already up from the previous date. */
+  sunrise: Date | null;
+  /** Null when the sun does not set. It may fall after midnight. */
+  sunset: Date | null;
+  polar: 'day' | 'night' | null;
+}
+
+export const getDaylight = memoizeByKey(
+  (place: PlaceLocation, date: LocalDate) => `${place.lat} ${place.lon} ${place.timezone} ${date}`,
+  ({ lat, lon, timezone }, date): Readonly<Daylight> => {
+    const day = getDayBounds(date, timezone);
+    // Local noon selects the solar day, which keeps a sunset after midnight with its own date.
+    const noon = new Date(resolveLocalTime(date, '12:00', timezone));
+    const { sunrise, sunset, alwaysUp, alwaysDown } = getTimes(noon, lat, lon);
+    if (alwaysDown) {
+      return { date, sunrise, sunset, polar: 'night', startMs: day.startMs, endMs: day.startMs };
+    }
+    return {
+      date,
+      sunrise,
+      sunset,
+      polar: alwaysUp ? 'day' : null,
+      startMs: sunrise?.getTime() ?? day.startMs,
+      endMs: sunset?.getTime() ?? day.endMs,
+    };
+  },
+);
+
+/** The daylight of the instant's date, or of the previous date while that sun has not set. */
+export function getDaylightAt(place: PlaceLocation, epochMs: number): Daylight {
+  const date = getLocalDate(epochMs, place.timezone);
+  const previous = getDaylight(place, addDays(date, -1));
+  return epochMs < previous.endMs ? previous : getDaylight(place, date);
+}
