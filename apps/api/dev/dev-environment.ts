@@ -8,6 +8,9 @@ import {
 /** Values for the settings that production requires. Tests and scripts use them too. */
 export const DEV_DEFAULTS = {
   DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/sandglass',
+  SMTP_URL: 'smtp://127.0.0.1:1025',
+  MAIL_FROM: 'Sandglass <sign-in@sandglass.example>',
+  PUBLIC_URL: 'http://localhost:3000',
 };
 
 export function parseDevEnvironment(variables: EnvironmentVariables): Environment {

@@ -1,12 +1,24 @@
 import { existsSync } from 'node:fs';
+import { DATABASE } from '../src/common/database/database.js';
 import { createLogger } from '../src/common/logging/logger.js';
 import { createApp } from '../src/create-app.js';
+import { loadBundledData } from '../src/modules/beaches/load-bundled-data.js';
 import { createDatabaseIfMissing } from './database-admin.js';
 import { parseDevEnvironment, parseInboxPorts } from './dev-environment.js';
+import { startMailInbox } from './mail-inbox.js';
+import { TestLoginModule } from './test-login.module.js';
 
 if (existsSync('.env')) process.loadEnvFile();
 const inboxPorts = parseInboxPorts(process.env);
-const environment = parseDevEnvironment({ LOG_LEVEL: 'warn', ...process.env });
+const previewUrl = 'http://localhost:8082';
+const environment = parseDevEnvironment({
+  LOG_LEVEL: 'warn',
+  SMTP_URL: `smtp://127.0.0.1:${inboxPorts.INBOX_SMTP_PORT}`,
+  PUBLIC_URL: `http://localhost:${process.env.PORT ?? 3000}`,
+  SIGN_IN_URL: `${previewUrl}/sign-in`,
+  APP_URL: `${previewUrl}/`,
+  ...process.env,
+});
 
 await createDatabaseIfMissing(environment.DATABASE_URL).catch((error: NodeJS.ErrnoException) => {
   console.error(
@@ -16,12 +28,15 @@ await createDatabaseIfMissing(environment.DATABASE_URL).catch((error: NodeJS.Err
   process.exit(1);
 });
 
+await startMailInbox({ smtp: inboxPorts.INBOX_SMTP_PORT, web: inboxPorts.INBOX_WEB_PORT });
+
 const app = await createApp({
   environment,
   logger: createLogger(environment),
-  extraModules: [],
+  extraModules: [TestLoginModule],
 });
 app.enableCors();
+await loadBundledData(app.get(DATABASE));
 app.enableShutdownHooks();
 await app.listen(environment.PORT);
 console.log(`API listening on http://localhost:${environment.PORT}`);

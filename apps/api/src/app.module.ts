@@ -2,7 +2,14 @@ import { Module, type DynamicModule, type ModuleMetadata } from '@nestjs/common'
 import { CommonModule } from './common/common.module.js';
 import type { Environment } from './common/config/environment.js';
 import type { Logger } from './common/logging/logger.js';
+import { AuthModule } from './modules/auth/auth.module.js';
+import { BeachesModule } from './modules/beaches/beaches.module.js';
+import { FeedbackModule } from './modules/feedback/feedback.module.js';
 import { HealthModule } from './modules/health/health.module.js';
+import { LinkPagesModule } from './modules/link-pages/link-pages.module.js';
+import { RecordsModule } from './modules/records/records.module.js';
+import { SharedPlansModule } from './modules/shared-plans/shared-plans.module.js';
+import { TownsModule } from './modules/towns/towns.module.js';
 
 export interface AppOptions {
   environment: Environment;
@@ -19,6 +26,13 @@ export class AppModule {
       imports: [
         CommonModule.register(options.environment, options.logger),
         HealthModule,
+        AuthModule,
+        RecordsModule,
+        SharedPlansModule,
+        FeedbackModule,
+        LinkPagesModule,
+        BeachesModule,
+        TownsModule,
         ...(options.extraModules ?? []),
       ],
     };

@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { AppModule, type AppOptions } from './app.module.js';
 import { createNestLogger } from './common/logging/logger.js';
 import { createRequestLogger } from './common/logging/request-logger.js';
+import { servePageAssets } from './modules/link-pages/serve-page-assets.js';
 
 export const MAX_BODY_BYTES = 256 * 1024;
 
@@ -18,5 +19,6 @@ export async function createApp(options: AppOptions): Promise<NestExpressApplica
   app.set('trust proxy', options.environment.TRUSTED_PROXY_COUNT);
   app.use(createRequestLogger(options.logger), helmet(), compression());
   app.useBodyParser('json', { limit: MAX_BODY_BYTES });
+  servePageAssets(app);
   return app;
 }

@@ -36,6 +36,7 @@ export async function startServerProcess(
         INBOX_WEB_PORT: String(await getPort()),
         INBOX_SMTP_PORT: String(await getPort()),
         RATE_LIMIT_PER_MINUTE: '1000000000',
+        SUBMISSION_LIMIT_PER_HOUR: '1000000000',
         ...variables,
       },
       stdio: ['ignore', 'ignore', 'inherit'],

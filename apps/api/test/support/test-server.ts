@@ -28,6 +28,7 @@ export async function startTestServer(
     DATABASE_URL: databaseUrl,
     DATABASE_POOL_SIZE: '5',
     RATE_LIMIT_PER_MINUTE: '1000000',
+    SUBMISSION_LIMIT_PER_HOUR: '1000000',
     ...variables,
   });
   const logLines: string[] = [];
