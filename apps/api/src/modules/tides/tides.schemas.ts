@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { confidenceSchema } from '../../common/schemas/confidence.schema.js';
 
 export const tidePointSchema = z
   .object({
@@ -11,7 +12,7 @@ export const tidePointSchema = z
 export const tideSourceSchema = z
   .object({
     kind: z.enum(['station', 'model', 'negligible', 'inland', 'unavailable']),
-    confidence: z.enum(['high', 'medium', 'low', 'unknown']),
+    confidence: confidenceSchema,
     stationName: z.string().nullable(),
     locality: z.string().nullable(),
     distanceKm: z.number().nullable(),

@@ -1,0 +1,5 @@
+import { Module } from '@nestjs/common';
+import { TidesService } from './tides.service.js';
+
+@Module({ providers: [TidesService], exports: [TidesService] })
+export class TidesModule {}
