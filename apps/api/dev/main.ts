@@ -4,11 +4,14 @@ import { createLogger } from '../src/common/logging/logger.js';
 import { createApp } from '../src/create-app.js';
 import { loadBundledData } from '../src/modules/beaches/load-bundled-data.js';
 import { createDatabaseIfMissing } from './database-admin.js';
-import { parseDevEnvironment, parseInboxPorts } from './dev-environment.js';
+import { parseDevEnvironment, parseInboxPorts, UNLIMITED_PROVIDER } from './dev-environment.js';
 import { startMailInbox } from './mail-inbox.js';
 import { TestLoginModule } from './test-login.module.js';
+import { ScenarioModule } from './weather/scenario.module.js';
+import { SimulatedWeatherProvider } from './weather/simulated-weather.provider.js';
 
 if (existsSync('.env')) process.loadEnvFile();
+const isLive = process.argv.includes('--live');
 const inboxPorts = parseInboxPorts(process.env);
 const previewUrl = 'http://localhost:8082';
 const environment = parseDevEnvironment({
@@ -17,6 +20,7 @@ const environment = parseDevEnvironment({
   PUBLIC_URL: `http://localhost:${process.env.PORT ?? 3000}`,
   SIGN_IN_URL: `${previewUrl}/sign-in`,
   APP_URL: `${previewUrl}/`,
+  ...(isLive ? {} : UNLIMITED_PROVIDER),
   ...process.env,
 });
 
@@ -33,11 +37,14 @@ await startMailInbox({ smtp: inboxPorts.INBOX_SMTP_PORT, web: inboxPorts.INBOX_W
 const app = await createApp({
   environment,
   logger: createLogger(environment),
-  extraModules: [TestLoginModule],
+  weatherProvider: isLive ? undefined : new SimulatedWeatherProvider(),
+  extraModules: isLive ? [TestLoginModule] : [TestLoginModule, ScenarioModule],
 });
 app.enableCors();
 await loadBundledData(app.get(DATABASE));
 app.enableShutdownHooks();
 await app.listen(environment.PORT);
-console.log(`API listening on http://localhost:${environment.PORT}`);
+console.log(
+  `API on http://localhost:${environment.PORT} (${isLive ? 'live' : 'simulated'} weather)`,
+);
 console.log(`Mail inbox on http://localhost:${inboxPorts.INBOX_WEB_PORT}`);
