@@ -13,6 +13,14 @@ export const DEV_DEFAULTS = {
   PUBLIC_URL: 'http://localhost:3000',
 };
 
+/** The simulated provider has no quota to protect. */
+export const UNLIMITED_PROVIDER = {
+  PROVIDER_CONCURRENCY: '100',
+  PROVIDER_QUOTA_PER_MINUTE: '1000000000',
+  PROVIDER_QUOTA_PER_HOUR: '1000000000',
+  PROVIDER_QUOTA_PER_DAY: '1000000000',
+};
+
 export function parseDevEnvironment(variables: EnvironmentVariables): Environment {
   return parseEnvironment({ ...DEV_DEFAULTS, ...variables });
 }

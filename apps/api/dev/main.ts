@@ -3,9 +3,9 @@ import { DATABASE } from '../src/common/database/database.js';
 import { createLogger } from '../src/common/logging/logger.js';
 import { createApp } from '../src/create-app.js';
 import { loadBundledData } from '../src/modules/beaches/load-bundled-data.js';
-import { createDatabaseIfMissing } from './database-admin.js';
 import { parseDevEnvironment, parseInboxPorts, UNLIMITED_PROVIDER } from './dev-environment.js';
 import { startMailInbox } from './mail-inbox.js';
+import { prepareDatabaseOrExit } from './prepare-database.js';
 import { TestLoginModule } from './test-login.module.js';
 import { ScenarioModule } from './weather/scenario.module.js';
 import { SimulatedWeatherProvider } from './weather/simulated-weather.provider.js';
@@ -24,13 +24,7 @@ const environment = parseDevEnvironment({
   ...process.env,
 });
 
-await createDatabaseIfMissing(environment.DATABASE_URL).catch((error: NodeJS.ErrnoException) => {
-  console.error(
-    `Cannot use PostgreSQL at ${new URL(environment.DATABASE_URL).host} ` +
-      `(${error.message || error.code}). Start the server, or set DATABASE_URL.`,
-  );
-  process.exit(1);
-});
+await prepareDatabaseOrExit(environment.DATABASE_URL);
 
 await startMailInbox({ smtp: inboxPorts.INBOX_SMTP_PORT, web: inboxPorts.INBOX_WEB_PORT });
 

@@ -8,6 +8,7 @@ import { FeedbackModule } from './modules/feedback/feedback.module.js';
 import { ForecastModule } from './modules/forecast/forecast.module.js';
 import { HealthModule } from './modules/health/health.module.js';
 import { LinkPagesModule } from './modules/link-pages/link-pages.module.js';
+import { PurgeModule } from './modules/purge/purge.module.js';
 import { RecordsModule } from './modules/records/records.module.js';
 import { SharedPlansModule } from './modules/shared-plans/shared-plans.module.js';
 import { TownsModule } from './modules/towns/towns.module.js';
@@ -40,6 +41,7 @@ export class AppModule {
         SharedPlansModule,
         FeedbackModule,
         LinkPagesModule,
+        PurgeModule,
         BeachesModule,
         TownsModule,
         ...(options.extraModules ?? []),

@@ -1,7 +1,8 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import supertest from 'supertest';
 import { afterAll, beforeAll } from 'vitest';
-import { parseDevEnvironment } from '../../dev/dev-environment.js';
+import { parseDevEnvironment, UNLIMITED_PROVIDER } from '../../dev/dev-environment.js';
+import { SimulatedWeatherProvider } from '../../dev/weather/simulated-weather.provider.js';
 import type { AppOptions } from '../../src/app.module.js';
 import type { EnvironmentVariables } from '../../src/common/config/environment.js';
 import { createLogger } from '../../src/common/logging/logger.js';
@@ -29,11 +30,16 @@ export async function startTestServer(
     DATABASE_POOL_SIZE: '5',
     RATE_LIMIT_PER_MINUTE: '1000000',
     SUBMISSION_LIMIT_PER_HOUR: '1000000',
+    ...UNLIMITED_PROVIDER,
     ...variables,
   });
   const logLines: string[] = [];
   const logger = createLogger(environment, { write: (line) => logLines.push(line) });
-  const app = await createApp({ environment, logger, ...appOptions });
+  // The Open-Meteo client runs only against a stub that the test names, never the real service.
+  const weatherProvider = variables?.OPEN_METEO_FORECAST_URL
+    ? undefined
+    : new SimulatedWeatherProvider();
+  const app = await createApp({ environment, logger, weatherProvider, ...appOptions });
   await app.listen(0, '127.0.0.1');
   const baseUrl = await app.getUrl();
   return { app, baseUrl, request: supertest(baseUrl), logLines };

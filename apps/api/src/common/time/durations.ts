@@ -1,0 +1,9 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** The start of the UTC period, such as the hour, that contains `timeMs`. */
+export function floorToPeriod(timeMs: number, periodMs: number): number {
+  return Math.floor(timeMs / periodMs) * periodMs;
+}
