@@ -25,17 +25,17 @@ const CODE_RANGES: readonly { min: number; max: number; sky: SkyCondition }[] = 
   { min: 70, max: 79, sky: 'snow' },
   { min: 80, max: 82, sky: 'rain' },
   { min: 83, max: 86, sky: 'snow' },
-  { min: 95, max: 99, sky: 'thunderstorm' },
 ];
 
 /** Null for a missing or unlisted code. */
 export function getSkyCondition(weatherCode: number | null | undefined): SkyCondition | null {
   if (typeof weatherCode !== 'number') return null;
+  if (isThunderstorm(weatherCode)) return 'thunderstorm';
   return CODE_RANGES.find(({ min, max }) => weatherCode >= min && weatherCode <= max)?.sky ?? null;
 }
 
 export function isThunderstorm(weatherCode: number | null | undefined): boolean {
-  return getSkyCondition(weatherCode) === 'thunderstorm';
+  return typeof weatherCode === 'number' && weatherCode >= 95 && weatherCode <= 99;
 }
 
 /** A thunderstorm if there is any; otherwise the most frequent condition, the worse on a tie. */

@@ -1,11 +1,11 @@
 const MAX_CACHE_ENTRIES = 20_000;
 
-/** Caches a pure function by a string key. The cache is cleared when full, to bound its memory. */
+/** Caches a pure function by a key. The cache is cleared when full, to bound its memory. */
 export function memoizeByKey<Args extends unknown[], Result>(
-  getKey: (...args: Args) => string,
+  getKey: (...args: Args) => string | number,
   compute: (...args: Args) => Result,
 ): (...args: Args) => Result {
-  const cache = new Map<string, Result>();
+  const cache = new Map<string | number, Result>();
   return (...args) => {
     const key = getKey(...args);
     const cached = cache.get(key);

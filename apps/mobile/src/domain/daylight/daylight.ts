@@ -1,6 +1,6 @@
 import { getTimes } from 'suncalc';
 
-import { memoizeByKey } from '../common/memoize';
+import { memoizeByReference } from '../common/memoize';
 import type { PlaceLocation } from '../records/place';
 import { addDays, type LocalDate } from '../time/calendar';
 import type { Interval } from '../time/instant';
@@ -16,26 +16,34 @@ export interface Daylight extends Interval {
   polar: 'day' | 'night' | null;
 }
 
-export const getDaylight = memoizeByKey(
-  (place: PlaceLocation, date: LocalDate) => `${place.lat} ${place.lon} ${place.timezone} ${date}`,
-  ({ lat, lon, timezone }, date): Readonly<Daylight> => {
-    const day = getDayBounds(date, timezone);
-    // Local noon selects the solar day, which keeps a sunset after midnight with its own date.
-    const noon = new Date(resolveLocalTime(date, '12:00', timezone));
-    const { sunrise, sunset, alwaysUp, alwaysDown } = getTimes(noon, lat, lon);
-    if (alwaysDown) {
-      return { date, sunrise, sunset, polar: 'night', startMs: day.startMs, endMs: day.startMs };
-    }
-    return {
-      date,
-      sunrise,
-      sunset,
-      polar: alwaysUp ? 'day' : null,
-      startMs: sunrise?.getTime() ?? day.startMs,
-      endMs: sunset?.getTime() ?? day.endMs,
-    };
-  },
+function computeDaylight({ lat, lon, timezone }: PlaceLocation, date: LocalDate): Daylight {
+  // Local noon selects the solar day, which keeps a sunset after midnight with its own date.
+  const noon = new Date(resolveLocalTime(date, '12:00', timezone));
+  const { sunrise, sunset, alwaysUp, alwaysDown } = getTimes(noon, lat, lon);
+  const day = getDayBounds(date, timezone);
+  if (alwaysDown) {
+    return { date, sunrise, sunset, polar: 'night', startMs: day.startMs, endMs: day.startMs };
+  }
+  return {
+    date,
+    sunrise,
+    sunset,
+    polar: alwaysUp ? 'day' : null,
+    startMs: sunrise?.getTime() ?? day.startMs,
+    endMs: sunset?.getTime() ?? day.endMs,
+  };
+}
+
+const getDaylightCache = memoizeByReference<PlaceLocation, Map<LocalDate, Daylight>>(
+  () => new Map(),
 );
+
+export function getDaylight(place: PlaceLocation, date: LocalDate): Readonly<Daylight> {
+  const cache = getDaylightCache(place);
+  const daylight = cache.get(date) ?? computeDaylight(place, date);
+  cache.set(date, daylight);
+  return daylight;
+}
 
 /** The daylight of the instant's date, or of the previous date while that sun has not set. */
 export function getDaylightAt(place: PlaceLocation, epochMs: number): Daylight {

@@ -18,15 +18,21 @@ function getHourIndex(instant: Instant): number {
   return Math.floor(toEpochMs(instant) / HOUR_MS);
 }
 
+/** Lays the sorted hours out so that `slots[n]` is the hour `firstIndex + n`, if there is one. */
 const indexHours = memoizeByReference((hours: readonly ForecastHour[]) => {
-  const hoursByIndex = new Map<number, ForecastHour>();
-  for (const hour of hours) hoursByIndex.set(getHourIndex(hour.time), hour);
-  return hoursByIndex;
+  const firstIndex = getHourIndex(hours[0]?.time ?? 0);
+  const lastIndex = getHourIndex(hours[hours.length - 1]?.time ?? 0);
+  // Hours without a gap are already in their slots, which saves parsing each time.
+  if (lastIndex - firstIndex + 1 === hours.length) return { firstIndex, slots: hours };
+  const slots: ForecastHour[] = [];
+  for (const hour of hours) slots[getHourIndex(hour.time) - firstIndex] = hour;
+  return { firstIndex, slots };
 });
 
 /** The forecast hour that contains the instant. */
 export function findForecastHour(forecast: Forecast, instant: Instant): ForecastHour | null {
-  return indexHours(forecast.hours).get(getHourIndex(instant)) ?? null;
+  const { firstIndex, slots } = indexHours(forecast.hours);
+  return slots[getHourIndex(instant) - firstIndex] ?? null;
 }
 
 /** The forecast hours that start inside the interval. Missing hours are omitted. */

@@ -1,10 +1,11 @@
 import { isThunderstorm } from '../comfort/skyCondition';
+import { memoizeByReference } from '../common/memoize';
 import type { Daylight } from '../daylight/daylight';
 import { findForecastHour } from '../forecast/forecastHours';
 import type { Forecast, ForecastHour } from '../forecast/types';
 import type { RoutineSettings } from '../records/routine';
 import { isTidal, matchesTidePreference } from '../tide/tidePreference';
-import { HOUR_MS, type Interval } from '../time/instant';
+import { floorToHour, HOUR_MS, type Interval } from '../time/instant';
 import { getCompassPoint } from '../units/compass';
 import { FACTOR_BY_REASON, listActiveFactors, type Factor, type FailureReason } from './factors';
 
@@ -48,16 +49,13 @@ function checkDaylight(check: HourCheck, daylight: Daylight): void {
   else if (check.timeMs + HOUR_MS > daylight.endMs) check.reasons.push('afterSunset');
 }
 
-/** A thunderstorm also rules out the hour on each side of it. */
-function isNearThunderstorm(forecast: Forecast, timeMs: number): boolean {
-  const hasThunderstorm = (epochMs: number) =>
-    isThunderstorm(findForecastHour(forecast, epochMs)?.weatherCode);
-  return (
-    hasThunderstorm(timeMs - HOUR_MS) ||
-    hasThunderstorm(timeMs) ||
-    hasThunderstorm(timeMs + HOUR_MS)
-  );
-}
+/** The starts of the hours with a thunderstorm, and of the hour on each side. */
+const getThunderstormHours = memoizeByReference((hours: readonly ForecastHour[]) => {
+  const starts = hours
+    .filter((hour) => isThunderstorm(hour.weatherCode))
+    .map((hour) => floorToHour(hour.time));
+  return new Set(starts.flatMap((timeMs) => [timeMs - HOUR_MS, timeMs, timeMs + HOUR_MS]));
+});
 
 function checkMaximum(
   check: HourCheck,
@@ -78,7 +76,7 @@ function checkWeather(check: HourCheck, hour: ForecastHour, context: CheckContex
   if (hour.windKmh < routine.windMinKmh) check.reasons.push('tooCalm');
   else if (hour.windKmh > routine.windMaxKmh) check.reasons.push('tooWindy');
 
-  if (isNearThunderstorm(forecast, check.timeMs)) check.reasons.push('thunderstorm');
+  if (getThunderstormHours(forecast.hours).has(check.timeMs)) check.reasons.push('thunderstorm');
   else checkMaximum(check, 'rainLikely', hour.rainPct, routine.maxRainPct);
 
   checkMaximum(check, 'uvTooHigh', hour.uvIndex, routine.maxUvIndex);

@@ -66,6 +66,10 @@ function describeSchedule(span: Span, { routine, allowed }: FailureContext): Fai
   return details;
 }
 
+function listChecksWithReason(checks: readonly HourCheck[], reason: FailureReason): HourCheck[] {
+  return checks.filter((check) => check.reasons.includes(reason));
+}
+
 export function createFailure(detail: FailureDetail, isAllDay = false): FactorFailure {
   return { factor: FACTOR_BY_REASON[detail.reason], isAllDay, ...detail };
 }
@@ -78,9 +82,9 @@ export function describeFailures(
 ): FactorFailure[] {
   const failures = describeSchedule(span, context).map((detail) => createFailure(detail));
   for (const reason of removeDuplicates(span.checks.flatMap((check) => check.reasons))) {
-    const hasReason = (check: HourCheck) => check.reasons.includes(reason);
-    const isAllDay = dayChecks.length > 0 && dayChecks.every(hasReason);
-    const failingChecks = isAllDay ? dayChecks : span.checks.filter(hasReason);
+    const dayFailures = listChecksWithReason(dayChecks, reason);
+    const isAllDay = dayChecks.length > 0 && dayFailures.length === dayChecks.length;
+    const failingChecks = isAllDay ? dayFailures : listChecksWithReason(span.checks, reason);
     const detail = describeReason(reason, failingChecks, context);
     if (detail) failures.push(createFailure(detail, isAllDay));
   }

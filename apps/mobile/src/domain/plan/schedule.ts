@@ -1,11 +1,15 @@
-import type { RoutineSettings } from '../records/routine';
-import type { LocalDate } from '../time/calendar';
+import { isAfterMidnight, type RoutineSettings } from '../records/routine';
+import { addDays, type LocalDate } from '../time/calendar';
 import { MINUTE_MS, type Interval } from '../time/instant';
-import { getDayBounds, resolveLocalTime } from '../time/zonedTime';
+import { resolveLocalTime, type LocalTime } from '../time/zonedTime';
+
+function resolveHomeTime(date: LocalDate, time: LocalTime, timezone: string): number {
+  return resolveLocalTime(isAfterMidnight(time) ? addDays(date, 1) : date, time, timezone);
+}
 
 /**
  * The time at the beach that "leave no earlier than" and "home by" allow on a date. An unset limit
- * leaves its end infinite. "Home by 00:00" is the midnight that ends the date.
+ * leaves its end infinite.
  */
 export function getAllowedInterval(
   { earliestLeaveTime, latestHomeTime, travelMin }: RoutineSettings,
@@ -13,12 +17,10 @@ export function getAllowedInterval(
   timezone: string,
 ): Interval {
   const travelMs = travelMin * MINUTE_MS;
-  const resolveHomeTime = (time: string) =>
-    time === '00:00' ? getDayBounds(date, timezone).endMs : resolveLocalTime(date, time, timezone);
   return {
     startMs: earliestLeaveTime
       ? resolveLocalTime(date, earliestLeaveTime, timezone) + travelMs
       : -Infinity,
-    endMs: latestHomeTime ? resolveHomeTime(latestHomeTime) - travelMs : Infinity,
+    endMs: latestHomeTime ? resolveHomeTime(date, latestHomeTime, timezone) - travelMs : Infinity,
   };
 }

@@ -25,6 +25,11 @@ export const ROUTINE_BOUNDS = {
   maxWaveM: { min: 0, max: 10 },
 } as const;
 
+/** A "home by" time before 04:00 means the night that follows the outing's date. */
+export function isAfterMidnight(latestHomeTime: string): boolean {
+  return latestHomeTime < '04:00';
+}
+
 export const routineSettingsSchema = z
   .object({
     tidePref: z.enum(TIDE_PREFERENCES),
@@ -50,7 +55,10 @@ export const routineSettingsSchema = z
   )
   .refine(
     ({ earliestLeaveTime, latestHomeTime }) =>
-      !earliestLeaveTime || !latestHomeTime || earliestLeaveTime < latestHomeTime,
+      !earliestLeaveTime ||
+      !latestHomeTime ||
+      isAfterMidnight(latestHomeTime) ||
+      earliestLeaveTime < latestHomeTime,
     createIssue('homeBeforeLeave', 'latestHomeTime'),
   );
 

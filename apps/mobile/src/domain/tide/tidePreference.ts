@@ -1,7 +1,7 @@
 import type { TidePoint, TideSource } from '../forecast/types';
 import type { RoutineSettings, TidePreference } from '../records/routine';
 import { MINUTE_MS } from '../time/instant';
-import { findNeighbors, getTideExtremes, getTideSamples, type TideSample } from './tideSeries';
+import { findNeighbors, getTideExtremes } from './tideSeries';
 import { getTideDirection } from './tideState';
 
 const NEAR_EXTREME_MIN = 90;
@@ -26,20 +26,12 @@ export function exceedsTideWindow(routine: Pick<RoutineSettings, 'tidePref' | 's
   return needsExtreme && routine.stayMin > TIDE_WINDOW_MIN;
 }
 
-function coversTime(samples: readonly TideSample[], timeMs: number): boolean {
-  const { previous, next } = findNeighbors(samples, timeMs);
-  return previous !== null && next !== null;
-}
-
 function isNearExtreme(tidePoints: readonly TidePoint[], type: 'high' | 'low', timeMs: number) {
-  const extremes = getTideExtremes(tidePoints);
-  const isNear = extremes.some(
-    (extreme) =>
-      extreme.type === type && Math.abs(extreme.timeMs - timeMs) <= NEAR_EXTREME_MIN * MINUTE_MS,
-  );
-  if (isNear) return true;
-  // The extremes are tested first because they are far fewer to parse.
-  const isCovered = coversTime(extremes, timeMs) || coversTime(getTideSamples(tidePoints), timeMs);
+  const { previous, next } = findNeighbors(getTideExtremes(tidePoints), timeMs);
+  const marginMs = NEAR_EXTREME_MIN * MINUTE_MS;
+  if (previous?.type === type && timeMs - previous.timeMs <= marginMs) return true;
+  if (next?.type === type && next.timeMs - timeMs <= marginMs) return true;
+  const isCovered = (previous && next) || getTideDirection(tidePoints, timeMs);
   return isCovered ? false : null;
 }
 

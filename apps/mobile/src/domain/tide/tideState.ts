@@ -6,11 +6,13 @@ import {
   findNeighbors,
   getTideExtremes,
   getTideSamples,
+  getTideTurns,
+  type TideDirection,
   type TideExtreme,
   type TideSample,
 } from './tideSeries';
 
-export type TideDirection = 'rising' | 'falling';
+export type { TideDirection };
 
 export interface TideState {
   heightM: number;
@@ -30,14 +32,7 @@ export function getTideDirection(
   tidePoints: readonly TidePoint[],
   timeMs: number,
 ): TideDirection | null {
-  const { previous, next } = findNeighbors(getTideSamples(tidePoints), timeMs);
-  if (!previous || !next) return null;
-  if (next.heightM !== previous.heightM) {
-    return next.heightM > previous.heightM ? 'rising' : 'falling';
-  }
-  // Rounded heights can be equal near an extreme.
-  const extremes = findNeighbors(getTideExtremes(tidePoints), timeMs);
-  return extremes.next?.type === 'high' || extremes.previous?.type === 'low' ? 'rising' : 'falling';
+  return findNeighbors(getTideTurns(tidePoints), timeMs).previous?.direction ?? null;
 }
 
 /**

@@ -10,7 +10,7 @@ export const FORECAST_DAY_COUNT = 7;
 /** Today and the next six calendar dates in the zone. */
 export function listWeekDates(timezone: string, now: Date): LocalDate[] {
   const today = getLocalDate(now, timezone);
-  return listDates(today, addDays(today, FORECAST_DAY_COUNT - 1));
+  return Array.from({ length: FORECAST_DAY_COUNT }, (_, index) => addDays(today, index));
 }
 
 /** The week's dates and the remaining dates of the place's trips, sorted and distinct. */

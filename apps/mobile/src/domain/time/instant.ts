@@ -1,3 +1,5 @@
+import { memoizeByKey } from '../common/memoize';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -15,9 +17,8 @@ export function toEpochMs(instant: Instant): number {
   return typeof instant === 'string' ? Date.parse(instant) : instant.valueOf();
 }
 
-export function toIsoString(instant: Instant): string {
-  return new Date(instant).toISOString();
-}
+/** Cached, because formatting is slow and plans repeat the same few hundred instants. */
+export const toIsoString = memoizeByKey(toEpochMs, (instant) => new Date(instant).toISOString());
 
 /** Forecast hours are aligned to UTC, so they start at :30 local time in India. */
 export function floorToHour(instant: Instant): number {
