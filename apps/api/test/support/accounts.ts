@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { SignInTokensRepository } from '../../src/modules/auth/sign-in-tokens.repository.js';
 import { SignInService } from '../../src/modules/auth/sign-in.service.js';
+import { buildPlace } from './record-builders.js';
 import type { RunningServer } from './test-server.js';
 
 export function generateEmail(): string {
@@ -22,3 +23,18 @@ export async function signIn(server: RunningServer, email = generateEmail()) {
 }
 
 export type TestUser = Awaited<ReturnType<typeof signIn>>;
+
+/** Puts `records`, which maps a route to its array, in the order of its keys. */
+export async function putRecords(user: TestUser, records: Record<string, object[]>): Promise<void> {
+  for (const [route, body] of Object.entries(records)) {
+    await user.request.put(`/${route}`).send(body).expect(200);
+  }
+}
+
+/** Signs a new user in and gives the account one place. */
+export async function signInWithPlace(server: RunningServer) {
+  const user = await signIn(server);
+  const place = buildPlace();
+  await putRecords(user, { places: [place] });
+  return { user, place };
+}

@@ -42,12 +42,12 @@ const renderHtml = Handlebars.compile<SignInEmailInput & SignInEmailTexts>(`<!do
             <p class="text" style="margin:0 0 24px;color:#4a626c;font-size:16px;line-height:24px">{{body}}</p>
             <table role="presentation" width="100%" cellpadding="0" cellspacing="0"><tr>
               <td class="button" align="center" style="background:#0b7a75;border-radius:20px">
-                <a class="button" href="{{{link}}}" style="display:block;padding:17px 16px;border-radius:20px;color:#ffffff;font-size:17px;font-weight:700;line-height:22px;text-decoration:none">{{button}}</a>
+                <a class="button" href="{{{link}}}" target="_blank" style="display:block;padding:17px 16px;border-radius:20px;color:#ffffff;font-size:17px;font-weight:700;line-height:22px;text-decoration:none">{{button}}</a>
               </td>
             </tr></table>
             <p class="text" style="margin:12px 0 24px;color:#4a626c;font-size:13px;line-height:19px;text-align:center">{{validity}}</p>
             <p class="text rule" style="margin:0;padding-top:20px;border-top:1px solid #e0ebec;color:#4a626c;font-size:13px;line-height:19px">
-              {{fallback}}<br><a class="link" href="{{{link}}}" style="color:#0b7a75;word-break:break-all">{{{link}}}</a>
+              {{fallback}}<br><a class="link" href="{{{link}}}" target="_blank" style="color:#0b7a75;word-break:break-all">{{{link}}}</a>
             </p>
           </td></tr>
         </table>
