@@ -169,6 +169,7 @@ export function buildForecast({
     tideSource: buildTideSource(),
     attributions: [{ text: 'Weather data by Test provider', url: 'https://example.com/' }],
     simulated: false,
+    refreshFailed: false,
     ...overrides,
   };
 }

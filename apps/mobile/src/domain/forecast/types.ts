@@ -1,69 +1,12 @@
-export interface ForecastHour {
-  time: string;
-  tempC: number;
-  windKmh: number;
-  windDirDeg: number;
-  apparentTempC: number | null;
-  gustKmh: number | null;
-  rainPct: number | null;
-  weatherCode: number | null;
-  uvIndex: number | null;
-  waveM: number | null;
-  wavePeriodS: number | null;
-  waterTempC: number | null;
-  source: string;
-  issuedAt: string;
-  confidence: 'high' | 'medium' | 'low' | 'unknown';
-}
+import type { components } from '../../services/api/schema.generated';
 
-export interface TidePoint {
-  time: string;
-  heightM: number;
-  type: 'high' | 'low' | 'intermediate';
-}
+type Schemas = components['schemas'];
 
-export interface TideSource {
-  kind: 'station' | 'model' | 'negligible' | 'inland' | 'unavailable';
-  confidence: ConfidenceLevel;
-  stationName: string | null;
-  locality: string | null;
-  distanceKm: number | null;
-  datum: string | null;
-  stationsDisagree: boolean;
-}
-
-export interface Attribution {
-  text: string;
-  url: string;
-}
-
-export interface Tides {
-  timezone: string;
-  tidePoints: TidePoint[];
-  tideSource: TideSource;
-  attributions: Attribution[];
-}
-
-export interface Forecast extends Tides {
-  hours: ForecastHour[];
-  simulated: boolean;
-}
-
-export interface WindGrid {
-  times: string[];
-  latitudes: number[];
-  longitudes: number[];
-  points: {
-    lat: number;
-    lon: number;
-    windKmh: (number | null)[];
-    gustKmh: (number | null)[];
-    windDirDeg: (number | null)[];
-  }[];
-  source: string;
-  issuedAt: string;
-  attributions: Attribution[];
-  simulated: boolean;
-}
-
-export type ConfidenceLevel = ForecastHour['confidence'];
+export type Forecast = Schemas['Forecast'];
+export type ForecastHour = Schemas['ForecastHour'];
+export type ConfidenceLevel = Schemas['Confidence'];
+export type TidePoint = Schemas['TidePoint'];
+export type TideSource = Schemas['TideSource'];
+export type Attribution = Schemas['Attribution'];
+export type Tides = Pick<Forecast, 'timezone' | 'tidePoints' | 'tideSource' | 'attributions'>;
+export type WindGrid = Schemas['WindGrid'];
