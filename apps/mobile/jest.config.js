@@ -10,12 +10,14 @@ const ESM_PACKAGES = [
   'suncalc',
   'uuid',
   'nanoid',
+  'pretendard-std',
 ];
 
 function createProject(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
+    displayName: platform,
     testEnvironment: '<rootDir>/test/environment.js',
     testMatch: ['<rootDir>/{src,test,dev}/**/*.test.{ts,tsx}'],
     modulePathIgnorePatterns: ['<rootDir>/dev/package.json', '<rootDir>/dev/dist'],

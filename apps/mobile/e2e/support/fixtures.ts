@@ -1,0 +1,83 @@
+import { test as base, type Page } from '@playwright/test';
+import { createInstance, type TFunction } from 'i18next';
+
+import type { Forecast } from '../../src/domain/forecast/types';
+import { getLocalDate, resolveLocalTime } from '../../src/domain/time/zonedTime';
+import type { Language } from '../../src/i18n/languages';
+import { translations } from '../../src/i18n/translations';
+import type { Records } from '../../src/services/storage/recordStore';
+import type { Selection } from '../../src/services/storage/selectionStore';
+import type { Settings } from '../../src/services/storage/settingsStore';
+import { TEST_TIMEZONE } from '../../test/builders';
+import { BEACHES, buildRecords } from './places';
+
+export { expect } from '@playwright/test';
+
+export interface AppOptions {
+  language: Language;
+  theme: Settings['theme'];
+}
+
+export interface LaunchOptions {
+  url?: string;
+  /** Default: Carcavelos with the default routine. */
+  records?: Partial<Records>;
+  settings?: Partial<Settings>;
+  selection?: Partial<Selection>;
+  /** The browser's clock, as today's time in Lisbon. Default: 08:05. Null keeps the real time. */
+  time?: string | null;
+}
+
+export function getToday(): string {
+  return getLocalDate(Date.now(), TEST_TIMEZONE);
+}
+
+/** Writes each store unless it exists, so that a reload keeps what the app has saved. */
+async function seedStores(page: Page, states: Record<string, object>) {
+  await page.addInitScript((entries) => {
+    for (const [name, state] of entries) {
+      const key = `sandglass.${name}`;
+      if (!localStorage.getItem(key))
+        localStorage.setItem(key, JSON.stringify({ state, version: 1 }));
+    }
+  }, Object.entries(states));
+}
+
+/** Rewrites the real API's forecast on its way to the page. */
+export async function transformForecast(page: Page, transform: (forecast: Forecast) => Forecast) {
+  await page.route(/\/forecast\?(lat|placeId)=/, async (route) => {
+    if (route.request().isNavigationRequest()) return route.fallback();
+    const response = await route.fetch();
+    await route.fulfill({ response, json: transform((await response.json()) as Forecast) });
+  });
+}
+
+export const test = base.extend<
+  AppOptions & { t: TFunction; launchApp: (options?: LaunchOptions) => Promise<void> }
+>({
+  language: ['en', { option: true }],
+  theme: ['day', { option: true }],
+
+  t: async ({ language }, provide) => {
+    const resources = { [language]: { translation: translations[language] } };
+    const interpolation = { escapeValue: false };
+    await provide(await createInstance().init({ lng: language, resources, interpolation }));
+  },
+
+  launchApp: async ({ page, language, theme }, provide) => {
+    const pageErrors: Error[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error));
+    // With the dev servers, saving a file would otherwise reload the page mid-test.
+    await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+    await provide(async ({ url = '/', time = '08:05', ...options } = {}) => {
+      if (time) await page.clock.setSystemTime(resolveLocalTime(getToday(), time, TEST_TIMEZONE));
+      await seedStores(page, {
+        settings: { language, theme, units: 'metric', welcomeSeen: true, ...options.settings },
+        selection: options.selection ?? {},
+        records: options.records ?? buildRecords([BEACHES.carcavelos]),
+      });
+      await page.goto(url);
+    });
+    base.expect(pageErrors).toEqual([]);
+  },
+});

@@ -1,0 +1,15 @@
+import { ExpoRoot } from 'expo-router';
+
+import type { Adapters } from './platform/adapters';
+import { ServicesProvider } from './services/ServicesProvider';
+
+const routeContext = require.context('../app');
+
+/** The whole app. Each entry point renders it with its own adapters. */
+export function SandglassApp({ adapters }: { adapters: Adapters }) {
+  return (
+    <ServicesProvider adapters={adapters}>
+      <ExpoRoot context={routeContext} />
+    </ServicesProvider>
+  );
+}

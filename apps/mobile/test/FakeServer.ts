@@ -1,0 +1,44 @@
+import type { ServerConnection } from '../src/platform/adapters';
+
+export interface RecordedRequest {
+  /** Method and path, such as `GET /forecast`. */
+  route: string;
+  query: Record<string, string>;
+  body: unknown;
+}
+
+/** Returns the JSON body, or a Response for another status. */
+type RouteHandler = (request: RecordedRequest) => unknown;
+
+export function buildErrorResponse(status: number, code: string): Response {
+  const body = { error: { code, message: code, details: [] } };
+  return new Response(JSON.stringify(body), { status });
+}
+
+/** An in-memory API for screen tests. A route without a handler answers 404. */
+export class FakeServer implements ServerConnection {
+  readonly baseUrl = 'https://api.example.com';
+  readonly requests: RecordedRequest[] = [];
+  isReachable = true;
+
+  constructor(readonly handlers: Record<string, RouteHandler> = {}) {}
+
+  fetch = async (request: Request): Promise<Response> => {
+    if (!this.isReachable) throw new TypeError('Network request failed');
+    const url = new URL(request.url);
+    const bodyText = await request.text();
+    const recorded = {
+      route: `${request.method} ${url.pathname}`,
+      query: Object.fromEntries(url.searchParams),
+      body: bodyText ? (JSON.parse(bodyText) as unknown) : undefined,
+    };
+    this.requests.push(recorded);
+    const handler = this.handlers[recorded.route] ?? (() => buildErrorResponse(404, 'NOT_FOUND'));
+    const result = await handler(recorded);
+    return result instanceof Response ? result : new Response(JSON.stringify(result));
+  };
+
+  listRequests(route: string): RecordedRequest[] {
+    return this.requests.filter((request) => request.route === route);
+  }
+}
