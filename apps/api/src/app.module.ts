@@ -11,6 +11,7 @@ import { LinkPagesModule } from './modules/link-pages/link-pages.module.js';
 import { PurgeModule } from './modules/purge/purge.module.js';
 import { RecordsModule } from './modules/records/records.module.js';
 import { SharedPlansModule } from './modules/shared-plans/shared-plans.module.js';
+import { TideTablesModule } from './modules/tides/tables/tide-tables.module.js';
 import { TownsModule } from './modules/towns/towns.module.js';
 import type { WeatherProvider } from './modules/weather-provider/weather-provider.js';
 import { WeatherProviderModule } from './modules/weather-provider/weather-provider.module.js';
@@ -35,6 +36,7 @@ export class AppModule {
         WeatherProviderModule.register(options.weatherProvider),
         HealthModule,
         ForecastModule,
+        TideTablesModule,
         WindGridModule,
         AuthModule,
         RecordsModule,

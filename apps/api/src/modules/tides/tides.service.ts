@@ -2,13 +2,13 @@ import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import type { Attribution } from '../../common/schemas/attribution.schema.js';
 import type { Coordinates } from '../../common/schemas/coordinates.schema.js';
+import { HOUR_MS } from '../../common/time/durations.js';
 import { buildModelCurve } from './prediction/model-curve.js';
 import { predictStationCurve } from './prediction/station-curve.js';
 import {
   buildTidePoints,
   computeMeanRangeM,
   extendRange,
-  HOUR_MS,
   type TimeRange,
 } from './prediction/tide-curve.js';
 import { classifyTideSite, MIN_MEAN_RANGE_M, type TideSite } from './tide-site.js';

@@ -7,28 +7,36 @@ const BEARINGS = Array.from({ length: BEARING_COUNT }, (_, index) => {
   return { east: Math.sin(radians), north: Math.cos(radians) };
 });
 
-/** From 250 m to 29 km, densest near the origin, where a narrow barrier island decides. */
-const SAMPLE_DISTANCES_KM = Array.from({ length: 27 }, (_, index) => 0.25 * 1.2 ** index);
-
+/** Shorter than a cell of the sea mask, so that a ray cannot step over a barrier island. */
+const STEP_KM = 0.15;
+const OPEN_SEA_DISTANCE_KM = 60;
 /** A straight coast has open sea on half of its bearings; a wide bay has it on about this share. */
 const FULLY_EXPOSED_SHARE = 0.3;
 
-export function isSeaWithin(coordinates: Coordinates, radiusKm: number): boolean {
-  const plane = new LocalPlane(coordinates);
-  return SAMPLE_DISTANCES_KM.filter((km) => km <= radiusKm).some((km) =>
-    BEARINGS.some(({ east, north }) => plane.isSeaAt(east * km, north * km)),
-  );
+/** Counts the bearings on which `surface` occurs between `fromKm` and `toKm`. */
+function countBearingsWith(
+  surface: 'sea' | 'land',
+  origin: Coordinates,
+  [fromKm, toKm]: [number, number],
+): number {
+  const plane = new LocalPlane(origin);
+  return BEARINGS.filter(({ east, north }) => {
+    for (let km = fromKm; km <= toKm; km += STEP_KM) {
+      if (plane.isSeaAt(east * km, north * km) === (surface === 'sea')) return true;
+    }
+    return false;
+  }).length;
+}
+
+export function isSeaWithin(origin: Coordinates, radiusKm: number): boolean {
+  return countBearingsWith('sea', origin, [0, radiusKm]) > 0;
 }
 
 /**
  * Returns 0 for a lagoon, river or harbour and up to 1 for an open coast, from the share of
- * bearings that meet no land. Land within `toleranceKm` is the point's own shore and is ignored.
+ * bearings that meet no land. Land nearer than `shoreKm` is the point's own shore and is ignored.
  */
-export function measureExposure(coordinates: Coordinates, toleranceKm: number): number {
-  const plane = new LocalPlane(coordinates);
-  const distancesKm = SAMPLE_DISTANCES_KM.filter((km) => km > toleranceKm);
-  const openBearings = BEARINGS.filter(({ east, north }) =>
-    distancesKm.every((km) => plane.isSeaAt(east * km, north * km)),
-  );
-  return Math.min(openBearings.length / BEARING_COUNT / FULLY_EXPOSED_SHARE, 1);
+export function measureExposure(origin: Coordinates, shoreKm: number): number {
+  const blockedCount = countBearingsWith('land', origin, [shoreKm, OPEN_SEA_DISTANCE_KM]);
+  return Math.min((1 - blockedCount / BEARING_COUNT) / FULLY_EXPOSED_SHARE, 1);
 }

@@ -1,11 +1,6 @@
+import { HOUR_MS } from '../../../common/time/durations.js';
 import type { SeaLevel } from '../tides.types.js';
-import {
-  HOUR_MS,
-  normalizeExtremes,
-  type Extreme,
-  type Level,
-  type TideCurve,
-} from './tide-curve.js';
+import { normalizeExtremes, type Extreme, type Level, type TideCurve } from './tide-curve.js';
 
 /** Returns the vertex of the parabola through three hourly levels, if the middle one turns. */
 function interpolateExtreme(previous: Level, current: Level, next: Level): Extreme[] {

@@ -1,9 +1,9 @@
 import type { Station } from '@neaps/tide-database';
 import { createTidePredictor } from '@neaps/tide-predictor';
+import { HOUR_MS } from '../../../common/time/durations.js';
 import {
   computeMeanRangeM,
   extendRange,
-  HOUR_MS,
   normalizeExtremes,
   type Extreme,
   type TideCurve,

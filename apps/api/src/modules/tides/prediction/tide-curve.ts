@@ -1,7 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '../../../common/time/durations.js';
 import type { TidePoint } from '../tides.schemas.js';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
 
 /** A reversal this brief and this small is a ripple on the curve, as in a double low water. */
 const MAX_RIPPLE_DURATION_MS = 3 * HOUR_MS;

@@ -1,8 +1,9 @@
 import { near, type Station } from '@neaps/tide-database';
 import type { Coordinates } from '../../../common/schemas/coordinates.schema.js';
 
-export const MAX_STATION_DISTANCE_KM = 150;
-const MAX_STATION_COUNT = 30;
+const MAX_STATION_DISTANCE_KM = 150;
+/** Enough to reach past the dozens of gauges in a lagoon to one on the open coast. */
+const MAX_STATION_COUNT = 100;
 
 export interface NearbyStation {
   station: Station;
