@@ -1,4 +1,4 @@
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   customType,
   doublePrecision,
@@ -9,6 +9,8 @@ import {
   type ExtraConfigColumn,
   type PgTable,
 } from 'drizzle-orm/pg-core';
+
+const MIN_WRAPPING_LONGITUDE = 175;
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
@@ -27,8 +29,28 @@ export const searchColumns = {
 type SearchColumnName = keyof typeof searchColumns;
 export type SearchableTable = PgTable & Record<SearchColumnName, AnyPgColumn>;
 
-export function buildPoint({ lat, lon }: Record<'lat' | 'lon', SQLWrapper | number>) {
+function buildPoint({ lat, lon }: Record<'lat' | 'lon', SQLWrapper | number>) {
   return sql`point(${lon}, ${lat})`;
+}
+
+/**
+ * Selects the `count` rows nearest to a point in degrees, which the index can order by; callers
+ * order them again by true distance. Near the antimeridian it adds `count` rows from the far side.
+ */
+export function selectNearestRows(
+  table: SearchableTable,
+  { lat, lon }: Record<'lat' | 'lon', SQLWrapper | number>,
+  count: number,
+): SQL {
+  const pointLon = sql`${lon}::float8`;
+  const wrappedLon = sql`${pointLon} - 360 * sign(${pointLon})`;
+  return sql`(
+    (select * from ${table}
+      order by ${buildPoint(table)} <-> ${buildPoint({ lat, lon })} limit ${count})
+    union all
+    (select * from ${table} where abs(${pointLon}) > ${MIN_WRAPPING_LONGITUDE}
+      order by ${buildPoint(table)} <-> ${buildPoint({ lat, lon: wrappedLon })} limit ${count})
+  )`;
 }
 
 export function createSearchIndexes(

@@ -1,12 +1,17 @@
 import { desc, sql, type SQL } from 'drizzle-orm';
 import type { Coordinates } from '../schemas/coordinates.schema.js';
-import { buildPoint, type SearchableTable } from './search-columns.js';
+import { selectNearestRows, type SearchableTable } from './search-columns.js';
 import type { SearchQuery } from './search-query.js';
 import { createNameLexeme } from './search-text.js';
 
 export const MAX_RESULT_COUNT = 20;
 const NEAREST_CANDIDATE_COUNT = 200;
 const BEST_KNOWN_CANDIDATE_COUNT = 1000;
+/**
+ * An exact name counts as this many times nearer. "carcavelos" then lists that beach before its
+ * neighbours, while "sao pedro" in Lisbon lists São Pedro do Estoril before Brazil's São Pedro.
+ */
+const EXACT_NAME_WEIGHT = 20;
 const MIN_TRIGRAM_SIMILARITY = 0.4;
 
 export interface SearchPlan {
@@ -27,36 +32,41 @@ function formatPrefixQuery(words: string[]): string {
   return `${words.map((word) => `${word}:*`).join(' & ')} | ${createNameLexeme(words)}:*`;
 }
 
-/** Nearest first, by the cosine of the great-circle angle; without a position, best known first. */
-function buildTieBreak({ table, position }: SearchScope): SQL {
-  if (!position) return sql`${table.rank}`;
-  return desc(sql`sind(${position.lat}) * sind(${table.lat})
-    + cosd(${position.lat}) * cosd(${table.lat}) * cosd(${table.lon} - ${position.lon})`);
+/**
+ * Grows with the distance from the position (it is the chord on the unit sphere), or without a
+ * position with the rank.
+ */
+function buildRemoteness({ table, position }: SearchScope): SQL {
+  if (!position) return sql`(${table.rank} + 1.0)`;
+  return sql`sqrt(abs(1 - sind(${position.lat}) * sind(${table.lat})
+    - cosd(${position.lat}) * cosd(${table.lat}) * cosd(${table.lon} - ${position.lon})))`;
 }
 
-/** The whole name first, then whole words, then prefixes that include the optional words. */
+/** Whole words first, then prefixes that include the optional words, then the rest. */
 function buildRanking(scope: SearchScope, { words, requiredWords }: SearchQuery): SQL[] {
-  const tsqueries = new Set([
-    createNameLexeme(words),
-    createNameLexeme(requiredWords),
-    words.join(' & '),
-    formatPrefixQuery(words),
-  ]);
-  return [...[...tsqueries].map((text) => desc(buildMatch(scope, text))), buildTieBreak(scope)];
+  const exactName = createNameLexeme(words);
+  const wholeWords = `${words.join(' & ')} | ${exactName} | ${createNameLexeme(requiredWords)}`;
+  const weight = sql`case when ${buildMatch(scope, exactName)} then ${EXACT_NAME_WEIGHT} else 1 end`;
+  return [
+    desc(buildMatch(scope, wholeWords)),
+    desc(buildMatch(scope, `${wholeWords} | ${formatPrefixQuery(words)}`)),
+    sql`${buildRemoteness(scope)} / ${weight}`,
+  ];
 }
 
 /**
- * Selects the best ids that pass `filter` among a fixed number of rows, read in index order: the
- * nearest, or without a position the best known. The index measures distance in degrees, so the
- * nearest rows are ordered again by true distance.
+ * Selects the best ids that pass `filter` among a fixed number of rows: the nearest, or without a
+ * position the best known.
  */
 function selectLeadingIds(scope: SearchScope, filter: SQL = sql`true`): SQL {
   const { table, position } = scope;
-  const indexOrder = position
-    ? sql`${buildPoint(table)} <-> ${buildPoint(position)} limit ${NEAREST_CANDIDATE_COUNT}`
-    : sql`${table.rank} limit ${BEST_KNOWN_CANDIDATE_COUNT}`;
-  return sql`(select ${table.id} from (select * from ${table} order by ${indexOrder}) as ${table}
-    where ${filter} order by ${buildTieBreak(scope)} limit ${MAX_RESULT_COUNT})`;
+  const candidates = position
+    ? selectNearestRows(table, position, NEAREST_CANDIDATE_COUNT)
+    : sql`(select * from ${table} order by ${table.rank} limit ${BEST_KNOWN_CANDIDATE_COUNT})`;
+  // Ordering by the bare rank lets the scan stop at the last match that it needs.
+  const order = position ? buildRemoteness(scope) : table.rank;
+  return sql`(select ${table.id} from ${candidates} as ${table}
+    where ${filter} order by ${order} limit ${MAX_RESULT_COUNT})`;
 }
 
 function buildIdFilter({ table }: SearchScope, idQueries: SQL[]): SQL {
@@ -65,7 +75,7 @@ function buildIdFilter({ table }: SearchScope, idQueries: SQL[]): SQL {
 
 export function planSuggestions(scope: SearchScope): SearchPlan {
   const where = buildIdFilter(scope, [selectLeadingIds(scope)]);
-  return { where, orderBy: [buildTieBreak(scope)] };
+  return { where, orderBy: [buildRemoteness(scope)] };
 }
 
 /** Ranks only exact names and the nearest and best-known matches, so "praia" costs little. */
@@ -96,7 +106,7 @@ export function planCorrectedSearch(
   const tsquery = requiredWords
     .map((word, index) => `(${[`${word}:*`, ...(corrections[index] ?? [])].join(' | ')})`)
     .join(' & ');
-  return { where: buildMatch(scope, tsquery), orderBy: [buildTieBreak(scope)] };
+  return { where: buildMatch(scope, tsquery), orderBy: [buildRemoteness(scope)] };
 }
 
 /** Finds names despite several typos, or a surplus word such as the country. */
@@ -105,6 +115,6 @@ export function planSimilaritySearch(scope: SearchScope, query: SearchQuery): Se
   const similarity = sql`similarity(${scope.table.searchKey}, ${key})`;
   return {
     where: sql`${scope.table.searchKey} % ${key} and ${similarity} >= ${MIN_TRIGRAM_SIMILARITY}`,
-    orderBy: [desc(similarity), buildTieBreak(scope)],
+    orderBy: [desc(similarity), buildRemoteness(scope)],
   };
 }

@@ -1,3 +1,5 @@
+// Stored rows are indexed by these functions. A change to their output needs a migration that
+// clears `dataset_versions`, and a repeated import.
 import anyAscii from 'any-ascii';
 
 /** Transliteration can expand one character to many, and PostgreSQL limits a lexeme's length. */
@@ -14,15 +16,22 @@ const FUNCTION_WORDS =
 
 const GENERIC_WORDS = new Set([...BEACH_WORDS, ...FUNCTION_WORDS]);
 
+const CANONICAL_WORDS = new Map([
+  ['st', 'saint'],
+  ['sankt', 'saint'],
+]);
+
 /**
  * Splits `text` into lower-case ASCII words. Only `[a-z0-9]` survives, so no pattern or tsquery
  * syntax reaches PostgreSQL, and matching does not depend on the database's locale.
  */
 export function splitIntoWords(text: string): string[] {
-  const normalizedText = anyAscii(text.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' '))
+  const letters = text.replace(/['’]s\b/gi, 's').replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ');
+  const normalizedText = anyAscii(letters)
     .toLowerCase()
     .replace(/[^a-z0-9 ]/g, '');
-  return normalizedText.slice(0, MAX_NORMALIZED_LENGTH).match(/\w+/g) ?? [];
+  const words = normalizedText.slice(0, MAX_NORMALIZED_LENGTH).match(/\w+/g) ?? [];
+  return words.map((word) => CANONICAL_WORDS.get(word) ?? word);
 }
 
 /** The words that tell one name from another: "praia do guincho" has only "guincho". */
@@ -40,12 +49,17 @@ export function createNameLexeme(words: string[]): string {
   return `=${words.join('')}`;
 }
 
-/** The `searchKey` and `searchTerms` columns for a row with these names. */
-export function createSearchFields(names: [string, ...string[]], locality: string | null = null) {
-  const nameLexemes = names.map(splitIntoWords).flatMap((words) => {
-    return [...words, createNameLexeme(words), createNameLexeme(selectDistinctiveWords(words))];
-  });
-  const lexemes = new Set([...nameLexemes, ...splitIntoWords(locality ?? '')]);
+/** The `searchKey` and `searchTerms` columns for a row with these names, the main one first. */
+export function createSearchFields(names: string[], locality?: string | null) {
+  const wordsByName = names.map(splitIntoWords);
+  const lexemes = new Set(locality ? splitIntoWords(locality) : []);
+  for (const words of wordsByName) {
+    words.forEach((word) => lexemes.add(word));
+    lexemes.add(createNameLexeme(words)).add(createNameLexeme(selectDistinctiveWords(words)));
+  }
   lexemes.delete(createNameLexeme([]));
-  return { searchKey: createNameKey(names[0]), searchTerms: [...lexemes].join(' ') };
+  return {
+    searchKey: selectDistinctiveWords(wordsByName[0] ?? []).join(''),
+    searchTerms: [...lexemes].join(' '),
+  };
 }

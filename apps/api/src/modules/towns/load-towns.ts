@@ -7,6 +7,7 @@ import {
   splitIntoBatches,
 } from '../../common/search/search-index.js';
 import { createSearchFields } from '../../common/search/search-text.js';
+import { ALTERNATE_TOWN_NAMES } from './alternate-town-names.js';
 import type { Town } from './towns.schemas.js';
 import { towns } from './towns.table.js';
 
@@ -53,15 +54,17 @@ async function parseTowns(content: Buffer): Promise<Town[]> {
   }));
 }
 
+function createTownRow(town: Town, rank: number) {
+  const alternateNames = ALTERNATE_TOWN_NAMES[`${town.countryCode}/${town.name}`] ?? [];
+  return { rank, ...town, ...createSearchFields([town.name, ...alternateNames]) };
+}
+
 /** Replaces every town with `rankedTowns`, which lists the best known first. */
 export async function replaceTowns(transaction: Transaction, rankedTowns: Town[]): Promise<void> {
-  const rows = rankedTowns.map((town, rank) => ({
-    ...town,
-    rank,
-    ...createSearchFields([town.name]),
-  }));
   await transaction.delete(towns);
-  for (const batch of splitIntoBatches(rows)) await insertSearchableRows(transaction, towns, batch);
+  for (const batch of splitIntoBatches(rankedTowns.map(createTownRow))) {
+    await insertSearchableRows(transaction, towns, batch);
+  }
 }
 
 /** Brings the towns in the database up to date with the installed GeoNames package. */
@@ -70,7 +73,7 @@ export async function loadTowns(database: Database): Promise<void> {
   await loadDataset(database, {
     name: 'towns',
     table: towns,
-    content,
+    content: Buffer.concat([content, Buffer.from(JSON.stringify(ALTERNATE_TOWN_NAMES))]),
     write: async (transaction) =>
       replaceTowns(transaction, await sortByPopulation(await parseTowns(content))),
   });

@@ -4,11 +4,10 @@ import type { Database, Transaction } from '../../common/database/database.js';
 import { measureDistanceKm } from '../../common/geo/measure-distance.js';
 import { findTimezone } from '../../common/geo/find-timezone.js';
 import type { Coordinates } from '../../common/schemas/coordinates.schema.js';
-import { buildPoint } from '../../common/search/search-columns.js';
+import { selectNearestRows } from '../../common/search/search-columns.js';
 import type { PointDescription, Town } from './towns.schemas.js';
 import { towns } from './towns.table.js';
 
-/** The index measures distance in degrees, so the nearest town need not be its first. */
 const CANDIDATE_COUNT = 8;
 const MAX_LOCALITY_DISTANCE_KM = 50;
 
@@ -38,14 +37,13 @@ async function findCandidates(
 ): Promise<Candidate[][]> {
   const latitudes = sql.param(points.map(({ lat }) => lat));
   const longitudes = sql.param(points.map(({ lon }) => lon));
+  const point = { lat: sql`points.lat`, lon: sql`points.lon` };
   const { rows } = await connection.execute<{ candidates: Candidate[] | null }>(sql`
     select (
-      select json_agg(nearest) from (
-        select ${towns.name}, ${towns.countryCode} as "countryCode", ${towns.lat}, ${towns.lon}
-        from ${towns}
-        order by ${buildPoint(towns)} <-> point(points.lon, points.lat)
-        limit ${CANDIDATE_COUNT}
-      ) as nearest
+      select json_agg(json_build_object(
+        'name', name, 'countryCode', country_code, 'lat', lat, 'lon', lon
+      ))
+      from ${selectNearestRows(towns, point, CANDIDATE_COUNT)} as nearest
     ) as candidates
     from unnest(${latitudes}::float8[], ${longitudes}::float8[])
       with ordinality as points(lat, lon, ordinal)
