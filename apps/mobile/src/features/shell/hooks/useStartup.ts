@@ -1,0 +1,34 @@
+import { useFonts } from 'expo-font';
+import { SplashScreen } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { pruneResponseCache } from '../../../services/forecast/responseCache';
+import { useAdapters } from '../../../services/ServicesProvider';
+import { restoreSession } from '../../../services/session/sessionPersistence';
+import { loadStores } from '../../../services/storage/loadStores';
+import { useRecordStore } from '../../../services/storage/recordStore';
+import { fontAssets } from '../../../theme/fonts';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Loads fonts and stored data behind the splash screen. True once the app can render. */
+export function useStartup(): boolean {
+  const { fileCache, secureStore } = useAdapters();
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [areStoresLoaded, setAreStoresLoaded] = useState(false);
+  const isReady = areStoresLoaded && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void loadStores().then(async () => {
+      await restoreSession(secureStore);
+      setAreStoresLoaded(true);
+      pruneResponseCache(fileCache, useRecordStore.getState().places);
+    });
+  }, [fileCache, secureStore]);
+
+  useEffect(() => {
+    if (isReady) void SplashScreen.hideAsync();
+  }, [isReady]);
+
+  return isReady;
+}

@@ -1,0 +1,118 @@
+export const account = {
+  card: {
+    title: 'Connectez-vous pour ajouter des lieux',
+    message: 'Gardez jusqu’à 50 plages et vos voyages sur tous vos téléphones.',
+    action: 'Se connecter par e-mail',
+  },
+  signIn: {
+    title: 'Connexion',
+  },
+  form: {
+    title: 'Vos plages, sur tous vos téléphones',
+    message:
+      'Gardez jusqu’à 50 lieux et vos voyages. Pas de mot de passe\u00A0: nous vous envoyons un lien par e-mail.',
+    email: 'Adresse e-mail',
+    placeholder: 'nom@example.com',
+    invalidEmail: 'Saisissez une adresse comme nom@example.com.',
+    submit: 'Envoyer le lien',
+    note: 'Première visite\u00A0? Le lien crée votre compte. Votre adresse sert uniquement à vous connecter.',
+  },
+  sendError: {
+    failed: 'Impossible d’envoyer le lien. Vérifiez votre connexion.',
+    unavailable: 'L’envoi d’e-mails est indisponible. Réessayez dans un instant.',
+    tooMany: 'Trop de liens ont été demandés. Utilisez-en un déjà reçu ou réessayez plus tard.',
+    refused: 'Cette adresse a été refusée. Vérifiez sa saisie.',
+  },
+  inbox: {
+    title: 'Consultez vos e-mails',
+    message: 'Ouvrez le lien sur ce téléphone. Il fonctionne une fois, pendant 15 minutes.',
+    sentTo: 'Envoyé à',
+    change: 'Utiliser une autre adresse',
+    open: 'Ouvrir la messagerie',
+    noMailApp: 'Aucune app de messagerie n’a été trouvée.',
+    resend: 'Renvoyer le lien',
+    resendIn: 'Renvoyer dans {{seconds}}\u00A0s',
+    resent: 'Un nouveau lien est en route.',
+    spamHint: 'Rien après une minute\u00A0? Regardez dans les indésirables.',
+  },
+  verifying: {
+    title: 'Connexion en cours',
+    message: 'Nous vérifions votre lien et récupérons vos plages.',
+    done: 'Session ouverte avec {{email}}',
+  },
+  verifyFailed: {
+    title: 'Impossible de vérifier votre lien',
+    message: 'Vérifiez votre connexion et réessayez. Le lien est valable 15 minutes.',
+  },
+  expired: {
+    title: 'Lien expiré, demandez-en un nouveau',
+    message: 'Un lien de connexion fonctionne une fois, pendant 15 minutes.',
+    action: 'Demander un nouveau lien',
+  },
+  alreadySignedIn: {
+    title: 'Votre session est déjà ouverte',
+    message: 'Ce lien a expiré ou a déjà servi. Ce téléphone reste connecté.',
+    action: 'Continuer',
+  },
+  confirm: {
+    title: 'Est-ce bien votre adresse\u00A0?',
+    message:
+      'Ce téléphone n’a pas demandé ce lien. Si vous continuez, vos lieux seront enregistrés dans ce compte.',
+    switchTitle: 'Changer de compte\u00A0?',
+    switchMessage: 'Les lieux et voyages de {{email}} seront retirés de ce téléphone.',
+    signInAs: 'Se connecter avec',
+    accept: 'Oui, me connecter',
+  },
+  unsent_one: '{{count}} modification n’a pas atteint votre compte et sera perdue.',
+  unsent_other: '{{count}} modifications n’ont pas atteint votre compte et seront perdues.',
+  title: 'Compte',
+  signedInAs: 'Session ouverte avec',
+  places: 'Lieux',
+  placeCount: '{{used}} sur {{limit}}',
+  sync: {
+    group: 'Synchronisation',
+    now: 'Synchroniser',
+    status: {
+      guest: 'Enregistré sur ce téléphone',
+      synced: 'Tout est synchronisé',
+      syncing: 'Synchronisation…',
+      offline: 'Hors ligne',
+      failed: 'Synchronisation impossible',
+      rejected: 'Des modifications ne sont que sur ce téléphone',
+      signInRequired: 'Reconnectez-vous pour synchroniser',
+    },
+    waiting_one: '{{count}} modification attend sur ce téléphone',
+    waiting_other: '{{count}} modifications attendent sur ce téléphone',
+    notRestored: 'Les lieux de votre compte n’ont pas encore pu être récupérés.',
+    storageFailed: 'Ce téléphone n’a pas pu enregistrer votre modification. Libérez de l’espace.',
+    review: 'Voir',
+  },
+  rejected: {
+    group: 'Seulement sur ce téléphone',
+    placeLimit:
+      'Votre compte contient déjà 50 lieux\u00A0: {{name}} reste sur ce téléphone. Supprimez un autre lieu pour le synchroniser.',
+    tripLimit:
+      'Votre compte ne peut plus recevoir de voyages\u00A0: celui vers {{name}} reste sur ce téléphone. Supprimez d’anciens voyages et réessayez.',
+    change: 'Votre compte a refusé une modification de {{name}}. Elle reste sur ce téléphone.',
+    deletion: 'Votre compte a refusé une suppression.',
+    discard: 'Abandonner',
+    discardTitle: 'Abandonner ces modifications\u00A0?',
+    discardMessage: 'Ce téléphone reviendra au contenu de votre compte.',
+  },
+  signOut: {
+    action: 'Se déconnecter',
+    title: 'Se déconnecter\u00A0?',
+    message: 'Vos lieux, voyages et rappels quittent ce téléphone. Ils restent dans votre compte.',
+    anyway: 'Se déconnecter quand même',
+    done: 'Votre session est fermée.',
+  },
+  deletion: {
+    action: 'Supprimer le compte',
+    title: 'Supprimer votre compte\u00A0?',
+    message:
+      'Vos lieux, voyages, sorties partagées et avis seront supprimés partout. Cette action est définitive.',
+    failed: 'Impossible de supprimer votre compte. Vérifiez votre connexion.',
+    signInRequired: 'Reconnectez-vous pour supprimer votre compte.',
+    done: 'Votre compte a été supprimé.',
+  },
+};

@@ -1,0 +1,49 @@
+import createClient from 'openapi-fetch';
+
+import type { ServerConnection } from '../../platform/adapters';
+import { ApiError, NetworkError } from './apiErrors';
+import type { paths } from './schema.generated';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+async function fetchWithTimeout(server: ServerConnection, request: Request): Promise<Response> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    return await server.fetch(request, { signal: controller.signal });
+  } catch (cause) {
+    throw new NetworkError({ cause });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+export function createApiClient(server: ServerConnection, getSessionToken: () => string | null) {
+  const client = createClient<paths>({
+    baseUrl: server.baseUrl,
+    fetch: (request) => fetchWithTimeout(server, request),
+  });
+  client.use({
+    onRequest({ request }) {
+      const sessionToken = getSessionToken();
+      if (sessionToken) request.headers.set('Authorization', `Bearer ${sessionToken}`);
+    },
+  });
+  return client;
+}
+
+export type ApiClient = ReturnType<typeof createApiClient>;
+
+interface ApiResult<Data> {
+  data?: Data;
+  error?: { error?: { code: string } };
+  response: Response;
+}
+
+/** Resolves to the response body, or rejects with an ApiError or a NetworkError. */
+export async function unwrapResponse<Data>(request: Promise<ApiResult<Data>>): Promise<Data> {
+  const { data, error, response } = await request;
+  // A proxy's error page has no error code.
+  if (!response.ok) throw new ApiError(response.status, error?.error?.code ?? 'UNKNOWN');
+  return data as Data;
+}
