@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '../../../common/time/durations.js';
 import type { TidePoint } from '../tides.schemas.js';
 
 /** A reversal this brief and this small is a ripple on the curve, as in a double low water. */
-const MAX_RIPPLE_DURATION_MS = 3 * HOUR_MS;
+const MAX_RIPPLE_DURATION_MS = 2.5 * HOUR_MS;
 const MAX_RIPPLE_HEIGHT_M = 0.3;
 /** A diurnal tide rises for about 12.4 hours; a slower change is weather or a gap in the data. */
 const MAX_HALF_CYCLE_MS = 18 * HOUR_MS;
