@@ -5,6 +5,7 @@ import { createApp } from '../src/create-app.js';
 import { loadBundledData } from '../src/modules/beaches/load-bundled-data.js';
 import { parseDevEnvironment, parseInboxPorts, UNLIMITED_PROVIDER } from './dev-environment.js';
 import { startMailInbox } from './mail-inbox.js';
+import { MapTilesModule } from './map/map-tiles.module.js';
 import { prepareDatabaseOrExit } from './prepare-database.js';
 import { TestLoginModule } from './test-login.module.js';
 import { ScenarioModule } from './weather/scenario.module.js';
@@ -32,7 +33,7 @@ const app = await createApp({
   environment,
   logger: createLogger(environment),
   weatherProvider: isLive ? undefined : new SimulatedWeatherProvider(),
-  extraModules: isLive ? [TestLoginModule] : [TestLoginModule, ScenarioModule],
+  extraModules: [TestLoginModule, MapTilesModule, ...(isLive ? [] : [ScenarioModule])],
 });
 app.enableCors();
 await loadBundledData(app.get(DATABASE));

@@ -1,7 +1,12 @@
+import { FakeScheduler } from '../dev/FakeScheduler';
 import { ListOptionPicker } from '../dev/standIns/ListOptionPicker';
 import type { Adapters, ConfirmationRequest, FileCache } from '../src/platform/adapters';
+import type { SharedFile } from '../src/platform/fileSharing';
 import { buildForecast } from './builders';
+import { createMemorySecureStore } from './createMemorySecureStore';
+import { FakeAccountApi } from './FakeAccountApi';
 import { FakeServer } from './FakeServer';
+import { TestMap } from './TestMap';
 
 function createMemoryFileCache(): FileCache {
   const files = new Map<string, string>();
@@ -17,7 +22,7 @@ export function createTestAdapters() {
   const server = new FakeServer({ 'GET /forecast': () => buildForecast() });
   const connectivityListeners = new Set<(isOnline: boolean) => void>();
   return {
-    server,
+    server: Object.assign(server, { accounts: new FakeAccountApi(server) }),
     connectivity: {
       subscribe(listener: (isOnline: boolean) => void) {
         connectivityListeners.add(listener);
@@ -30,7 +35,13 @@ export function createTestAdapters() {
       },
     },
     fileCache: createMemoryFileCache(),
+    shareFile: jest.fn((_file: SharedFile) => Promise.resolve()),
+    reminderScheduler: new FakeScheduler(),
+    reportError: jest.fn((_error: unknown): void => undefined),
+    secureStore: createMemorySecureStore(),
+    openMailApp: jest.fn(() => Promise.resolve()),
     requestConfirmation: jest.fn((_request: ConfirmationRequest) => Promise.resolve(true)),
+    MapView: TestMap,
     OptionPicker: ListOptionPicker,
   } satisfies Record<keyof Adapters, unknown>;
 }

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { Choice } from '../components/ui/ChoiceList';
+import type { ShareFile } from './fileSharing';
 import type { MapProps } from './map';
+import type { ReminderScheduler } from './reminderScheduler';
 
 export interface ServerConnection {
   baseUrl: string;
@@ -50,6 +52,10 @@ export interface Adapters {
   server: ServerConnection;
   connectivity: Connectivity;
   fileCache: FileCache;
+  shareFile: ShareFile;
+  reminderScheduler: ReminderScheduler;
+  /** Sends an unexpected error to crash reporting. */
+  reportError: (error: unknown) => void;
   secureStore: SecureStore;
   /** Rejects when the phone has no mail app. */
   openMailApp: () => Promise<void>;
