@@ -5,6 +5,7 @@ export interface RecordedRequest {
   route: string;
   query: Record<string, string>;
   body: unknown;
+  sessionToken?: string;
 }
 
 /** Returns the JSON body, or a Response for another status. */
@@ -15,7 +16,7 @@ export function buildErrorResponse(status: number, code: string): Response {
   return new Response(JSON.stringify(body), { status });
 }
 
-/** An in-memory API for screen tests. A route without a handler answers 404. */
+/** An in-memory API for screen tests. A route may end in `:id`; one without a handler gets 404. */
 export class FakeServer implements ServerConnection {
   readonly baseUrl = 'https://api.example.com';
   readonly requests: RecordedRequest[] = [];
@@ -31,9 +32,13 @@ export class FakeServer implements ServerConnection {
       route: `${request.method} ${url.pathname}`,
       query: Object.fromEntries(url.searchParams),
       body: bodyText ? (JSON.parse(bodyText) as unknown) : undefined,
+      sessionToken: request.headers.get('Authorization')?.replace('Bearer ', ''),
     };
     this.requests.push(recorded);
-    const handler = this.handlers[recorded.route] ?? (() => buildErrorResponse(404, 'NOT_FOUND'));
+    const handler =
+      this.handlers[recorded.route] ??
+      this.handlers[recorded.route.replace(/[^/]+$/, ':id')] ??
+      (() => buildErrorResponse(404, 'NOT_FOUND'));
     const result = await handler(recorded);
     return result instanceof Response ? result : new Response(JSON.stringify(result));
   };

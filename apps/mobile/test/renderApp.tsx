@@ -3,13 +3,17 @@ import { act, renderRouter } from 'expo-router/testing-library';
 
 import { hideToast } from '../src/components/ui/toastStore';
 import { useDeviceStore } from '../src/services/device/deviceStore';
+import { useNotificationStore, useSchedulerStore } from '../src/services/reminders/reminderStores';
 import { ServicesProvider } from '../src/services/ServicesProvider';
+import { writeStoredSession } from '../src/services/session/sessionPersistence';
 import { useSessionStore } from '../src/services/session/sessionStore';
+import { useSignInRequestStore } from '../src/services/session/signInRequestStore';
 import { useRecordStore, type Records } from '../src/services/storage/recordStore';
 import { useSelectionStore, type Selection } from '../src/services/storage/selectionStore';
 import { useSettingsStore, type Settings } from '../src/services/storage/settingsStore';
 import { buildPlace, buildRoutine, TEST_NOW } from './builders';
 import { createTestAdapters, type TestAdapters } from './createTestAdapters';
+import { TEST_USER } from './FakeAccountApi';
 
 export interface RenderOptions {
   url?: string;
@@ -29,6 +33,9 @@ function resetStores() {
   useSelectionStore.setState(useSelectionStore.getInitialState());
   useRecordStore.setState(useRecordStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());
+  useSignInRequestStore.setState(useSignInRequestStore.getInitialState());
+  useNotificationStore.setState(useNotificationStore.getInitialState());
+  useSchedulerStore.setState(useSchedulerStore.getInitialState());
   useDeviceStore.setState({ languageTags: ['en-GB'], uses24HourClock: true });
   hideToast();
 }
@@ -48,6 +55,14 @@ async function launchApp(adapters: TestAdapters, url: string) {
   return Object.assign(view, { adapters });
 }
 
+/** Signs TEST_USER in, with the phone's records already in the account. */
+async function seedSession({ server, secureStore }: TestAdapters) {
+  server.accounts.seedRecords(useRecordStore.getState());
+  useRecordStore.setState({ owner: TEST_USER, syncedAtMs: Date.now() });
+  const sessionToken = server.accounts.createSession();
+  await writeStoredSession(secureStore, { userId: TEST_USER.id, sessionToken });
+}
+
 /** Launches the whole app on stand-ins, with fake timers set to `now`. */
 export async function renderApp(options: RenderOptions = {}) {
   jest.useFakeTimers({ now: options.now ?? TEST_NOW });
@@ -60,13 +75,9 @@ export async function renderApp(options: RenderOptions = {}) {
     routines: [buildRoutine()],
     ...options.records,
   });
-  if (options.isSignedIn) {
-    useSessionStore.setState({
-      user: { id: 'user-1', email: 'user@example.com' },
-      sessionToken: 'token',
-    });
-  }
-  return launchApp(options.adapters ?? createTestAdapters(), options.url ?? '/');
+  const adapters = options.adapters ?? createTestAdapters();
+  if (options.isSignedIn) await seedSession(adapters);
+  return launchApp(adapters, options.url ?? '/');
 }
 
 /** Kills the app and launches it again: only storage and the adapters survive. */

@@ -8,6 +8,7 @@ import { Touchable } from '../../src/components/ui/Touchable';
 import { useTheme } from '../../src/theme/ThemeProvider';
 import { PreviewDialog } from './PreviewDialog';
 import { ScenarioChoices } from './ScenarioChoices';
+import { TestLoginButton } from './TestLoginButton';
 
 /** A tab at the screen's edge that opens the development controls. */
 export function DevPanel() {
@@ -26,6 +27,7 @@ export function DevPanel() {
       {isOpen && (
         <PreviewDialog title="Development tools" onClose={() => setIsOpen(false)}>
           <ScenarioChoices />
+          <TestLoginButton onPress={() => setIsOpen(false)} />
           <Button label="Close" variant="text" onPress={() => setIsOpen(false)} />
         </PreviewDialog>
       )}

@@ -9,6 +9,7 @@ import type { Records } from '../../src/services/storage/recordStore';
 import type { Selection } from '../../src/services/storage/selectionStore';
 import type { Settings } from '../../src/services/storage/settingsStore';
 import { TEST_TIMEZONE } from '../../test/builders';
+import { createAccount, type TestAccount } from './accounts';
 import { BEACHES, buildRecords } from './places';
 
 export { expect } from '@playwright/test';
@@ -24,6 +25,10 @@ export interface LaunchOptions {
   records?: Partial<Records>;
   settings?: Partial<Settings>;
   selection?: Partial<Selection>;
+  /** Signs in to a new account on the real server that holds `records`. */
+  isSignedIn?: boolean;
+  /** Signs in to this account instead. */
+  account?: TestAccount;
   /** The browser's clock, as today's time in Lisbon. Default: 08:05. Null keeps the real time. */
   time?: string | null;
 }
@@ -41,6 +46,17 @@ async function seedStores(page: Page, states: Record<string, object>) {
         localStorage.setItem(key, JSON.stringify({ state, version: 1 }));
     }
   }, Object.entries(states));
+}
+
+/** Writes the stand-in keychain on the first load only, so that a sign-out survives a reload. */
+async function seedSession(page: Page, { user, sessionToken }: TestAccount) {
+  await page.addInitScript(
+    (session) => {
+      if (!localStorage.getItem('sandglass.records'))
+        localStorage.setItem('sandglass.session', session);
+    },
+    JSON.stringify({ userId: user.id, sessionToken }),
+  );
 }
 
 /** Rewrites the real API's forecast on its way to the page. */
@@ -71,10 +87,13 @@ export const test = base.extend<
     await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
     await provide(async ({ url = '/', time = '08:05', ...options } = {}) => {
       if (time) await page.clock.setSystemTime(resolveLocalTime(getToday(), time, TEST_TIMEZONE));
+      const records = options.records ?? buildRecords([BEACHES.carcavelos]);
+      const account = options.isSignedIn ? await createAccount(records) : options.account;
+      if (account) await seedSession(page, account);
       await seedStores(page, {
         settings: { language, theme, units: 'metric', welcomeSeen: true, ...options.settings },
         selection: options.selection ?? {},
-        records: options.records ?? buildRecords([BEACHES.carcavelos]),
+        records: { ...records, owner: account?.user ?? null, syncedAtMs: account ? 0 : null },
       });
       await page.goto(url);
     });

@@ -1,3 +1,4 @@
+import { useNotificationStore } from '../reminders/reminderStores';
 import { useSignInRequestStore } from '../session/signInRequestStore';
 import { useRecordStore } from './recordStore';
 import { useSelectionStore } from './selectionStore';
@@ -8,6 +9,7 @@ export async function loadStores(): Promise<void> {
   await Promise.all([
     useSettingsStore.persist.rehydrate(),
     useSelectionStore.persist.rehydrate(),
+    useNotificationStore.persist.rehydrate(),
     useRecordStore.persist.rehydrate(),
     useSignInRequestStore.persist.rehydrate(),
   ]);

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 
 import { useAutoSync } from '../../../services/sync/useAutoSync';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { ReminderEffects } from '../../reminders/components/ReminderEffects';
 
 /** Mounts once the stores are loaded, so app-wide hooks that read them belong here. */
 export function RootNavigator() {
@@ -22,6 +23,7 @@ export function RootNavigator() {
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       />
+      <ReminderEffects />
     </>
   );
 }

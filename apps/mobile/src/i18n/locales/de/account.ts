@@ -118,4 +118,5 @@ export const account = {
     signInRequired: 'Melde dich neu an, um dein Konto zu löschen.',
     done: 'Dein Konto wurde gelöscht.',
   },
+  manageGroup: 'Verwalten',
 };

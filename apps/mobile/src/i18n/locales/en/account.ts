@@ -114,4 +114,5 @@ export const account = {
     signInRequired: 'Sign in again to delete your account.',
     done: 'Your account was deleted.',
   },
+  manageGroup: 'Manage',
 };

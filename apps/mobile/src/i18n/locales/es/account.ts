@@ -116,4 +116,5 @@ export const account = {
     signInRequired: 'Vuelve a iniciar sesión para eliminar tu cuenta.',
     done: 'Tu cuenta se ha eliminado.',
   },
+  manageGroup: 'Gestionar',
 };

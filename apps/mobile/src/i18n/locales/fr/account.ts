@@ -115,4 +115,5 @@ export const account = {
     signInRequired: 'Reconnectez-vous pour supprimer votre compte.',
     done: 'Votre compte a été supprimé.',
   },
+  manageGroup: 'Gérer',
 };

@@ -116,4 +116,5 @@ export const account = {
     signInRequired: 'Inicia sessão de novo para eliminares a tua conta.',
     done: 'A tua conta foi eliminada.',
   },
+  manageGroup: 'Gerir',
 };

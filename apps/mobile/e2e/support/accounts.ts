@@ -1,0 +1,35 @@
+import { createApiClient, unwrapResponse } from '../../src/services/api/apiClient';
+import type { Records } from '../../src/services/sync/recordWrites';
+import { apiUrl } from './addresses';
+
+export const realServer = { baseUrl: apiUrl, fetch };
+
+export function generateEmail(): string {
+  return `ana.${crypto.randomUUID().slice(0, 8)}@example.com`;
+}
+
+/** The test login: the token that the e-mail would carry. */
+export async function createSignInToken(email: string): Promise<string> {
+  const response = await fetch(`${apiUrl}/dev/sign-in-token`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ email }),
+  });
+  return ((await response.json()) as { token: string }).token;
+}
+
+/** Creates an account that holds `records` on the real server, with a client for its session. */
+export async function createAccount(records: Partial<Records> = {}) {
+  const body = { token: await createSignInToken(generateEmail()) };
+  const { user, sessionToken } = await unwrapResponse(
+    createApiClient(realServer, () => null).POST('/auth/verify', { body }),
+  );
+  const api = createApiClient(realServer, () => sessionToken);
+  await unwrapResponse(api.PUT('/places', { body: records.places ?? [] }));
+  await unwrapResponse(api.PUT('/routines', { body: records.routines ?? [] }));
+  await unwrapResponse(api.PUT('/trips', { body: records.trips ?? [] }));
+  await unwrapResponse(api.PUT('/reminders', { body: records.reminders ?? [] }));
+  return { user, sessionToken, api };
+}
+
+export type TestAccount = Awaited<ReturnType<typeof createAccount>>;

@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+
+/** Whole seconds until `endMs`. It reads the clock, because timers stall in the background. */
+export function useCountdown(endMs: number): number {
+  const [nowMs, setNowMs] = useState(Date.now);
+  const remainingSeconds = Math.max(0, Math.ceil((endMs - nowMs) / 1000));
+
+  useEffect(() => {
+    if (nowMs >= endMs) return;
+    const timer = setTimeout(() => setNowMs(Date.now()), 1000);
+    return () => clearTimeout(timer);
+  }, [nowMs, endMs]);
+
+  return remainingSeconds;
+}

@@ -1,0 +1,76 @@
+import { useRouter } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
+import { ListGroup } from '../../../components/ui/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { useGoBack } from '../../../hooks/useGoBack';
+import { useSessionStore } from '../../../services/session/sessionStore';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { AddressCard } from '../components/AddressCard';
+import { RejectedChanges } from '../components/RejectedChanges';
+import { SyncGroup } from '../components/SyncGroup';
+import { useAccountActions } from '../hooks/useAccountActions';
+import { useLeaveWhen } from '../hooks/useLeaveWhen';
+import { useRejectionMessages } from '../hooks/useRejectionMessages';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const { user, sessionToken } = useSessionStore();
+  const rejectionMessages = useRejectionMessages();
+  const { signOut, deletion, syncNow, retryRejected, discardRejected } = useAccountActions();
+  useLeaveWhen(user === null);
+  if (!user) return null;
+
+  const isBusy = signOut.isPending || deletion.isPending;
+  const spinner = <ActivityIndicator color={colors.textSecondary} />;
+  return (
+    <ScreenFrame title={t('account.title')} onPressBack={goBack}>
+      <AddressCard variant="gradient" label={t('account.signedInAs')} email={user.email} />
+      <SyncGroup onPressSync={syncNow} onPressPlaces={() => router.push('/places')} />
+      {!sessionToken && (
+        <Button label={t('account.card.action')} onPress={() => router.push('/sign-in')} />
+      )}
+      {rejectionMessages.length > 0 && (
+        <RejectedChanges
+          messages={rejectionMessages}
+          onPressRetry={retryRejected}
+          onPressDiscard={discardRejected}
+        />
+      )}
+      <ListGroup title={t('account.manageGroup')}>
+        <ListRow
+          icon={LogOut}
+          title={t('account.signOut.action')}
+          disabled={isBusy}
+          trailing={signOut.isPending ? spinner : null}
+          onPress={() => signOut.mutate()}
+        />
+        <ListRow
+          icon={Trash}
+          tone="error"
+          title={t('account.deletion.action')}
+          disabled={isBusy}
+          trailing={deletion.isPending ? spinner : null}
+          onPress={() => deletion.mutate()}
+        />
+      </ListGroup>
+      {deletion.isError && (
+        <Banner
+          icon={CircleAlert}
+          tone="error"
+          message={t(sessionToken ? 'account.deletion.failed' : 'account.deletion.signInRequired')}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
