@@ -113,8 +113,8 @@ describe('the command', () => {
     expect((await runCommand(collection)).stdout.split('\n')).toEqual([
       'Added 1, refreshed 0, removed 0',
       'Merged 1: duplicates of another beach',
-      'Skipped 1: no name, or only a generic one such as "Beach"',
-      'Skipped 1: private, or part of a hotel or resort',
+      'Skipped 1: no name, or only a generic one such as "Beach" (first: features[3])',
+      'Skipped 1: private, or part of a hotel or resort (first: features[2])',
     ]);
   });
 

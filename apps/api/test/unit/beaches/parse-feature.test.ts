@@ -22,6 +22,11 @@ describe('position', () => {
     expect(parseBeach('Areia', { geometry }).beach).toMatchObject({ lon: 1, lat: 2 });
   });
 
+  it('reads coordinates that are written as text', () => {
+    const geometry = { type: 'Point', coordinates: ['-8.87', '37.95'] };
+    expect(parseBeach('Areia', { geometry }).beach).toMatchObject({ lon: -8.87, lat: 37.95 });
+  });
+
   it('is on a crescent, not in the bay that it encloses', () => {
     const crescent = createRing('0 0', '9 0', '9 1', '1 1', '1 8', '9 8', '9 9', '0 9');
     const { beach } = parseBeach('Areia', {

@@ -8,7 +8,18 @@ import {
 
 const COORDINATE_DECIMAL_COUNT = 5;
 
-const position = z.tuple([longitudeSchema, latitudeSchema], z.number());
+/** Converters from spreadsheets write coordinates as text. */
+const coordinate = z.union([
+  z.number(),
+  z
+    .string()
+    .regex(/^-?\d+(\.\d+)?$/)
+    .transform(Number),
+]);
+const position = z.tuple(
+  [coordinate.pipe(longitudeSchema), coordinate.pipe(latitudeSchema)],
+  coordinate,
+);
 const line = position.array().min(2);
 const ring = line.min(4).refine((positions) => String(positions[0]) === String(positions.at(-1)));
 const polygon = ring.array().min(1);

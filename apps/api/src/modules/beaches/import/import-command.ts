@@ -10,8 +10,11 @@ import { readFeatures } from './read-features.js';
 
 function describeSkippedFeatures(features: ParsedFeature[]): string[] {
   return Object.entries(SKIP_REASONS).flatMap(([reason, description]) => {
-    const skippedCount = features.filter(({ skipReason }) => skipReason === reason).length;
-    return skippedCount > 0 ? `Skipped ${skippedCount}: ${description}` : [];
+    const indexes = features.flatMap(({ skipReason }, index) =>
+      skipReason === reason ? index : [],
+    );
+    if (indexes.length === 0) return [];
+    return `Skipped ${indexes.length}: ${description} (first: features[${indexes[0]}])`;
   });
 }
 

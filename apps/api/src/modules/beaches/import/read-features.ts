@@ -25,9 +25,8 @@ function parseJson(content: Buffer): unknown {
   } catch (error) {
     const firstBytes = content.toString('latin1', 0, 64);
     const [, cause] = WRONG_FORMATS.find(([signature]) => signature.test(firstBytes)) ?? [];
-    throw new ImportError(
-      cause ?? `The file is not one JSON document in UTF-8: ${(error as Error).message}`,
-    );
+    const detail = (error as Error).message.replace(/\s+/g, ' ');
+    throw new ImportError(cause ?? `The file is not one JSON document in UTF-8: ${detail}`);
   }
 }
 
