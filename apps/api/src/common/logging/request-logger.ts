@@ -24,7 +24,8 @@ export function createRequestLogger(logger: Logger) {
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
-    serializers: { err: serializeError },
+    // pino-http serializes the request and response objects even when it does not log them.
+    serializers: { err: serializeError, req: () => undefined, res: () => undefined },
     customAttributeKeys: { reqId: 'requestId' },
     genReqId: (_request, response) => {
       const requestId = randomUUID();
