@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import type { Client } from 'pg';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { signIn } from '../support/accounts.js';
 import { CARCAVELOS } from '../support/provider-fixtures.js';
@@ -53,7 +54,7 @@ it('still serves a forecast that is in memory', async () => {
 
 it('returns the connection of a transaction that fails to begin', async () => {
   const pool = database.$client;
-  pool.once('acquire', (client) => void client.end());
+  pool.once('acquire', (client: Client) => void client.end());
   await expect(database.transaction(() => Promise.resolve())).rejects.toThrow('begin');
   expect(pool.totalCount).toBe(pool.idleCount);
 });

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { forecastSchema } from '../../src/modules/forecast/forecast.schemas.js';
 import { signIn } from '../support/accounts.js';
-import { CARCAVELOS, MADRID, useFrozenClock } from '../support/provider-fixtures.js';
+import {
+  CARCAVELOS,
+  MADRID,
+  UNGAUGED_COAST,
+  useFrozenClock,
+} from '../support/provider-fixtures.js';
 import { buildPlace } from '../support/record-builders.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -27,6 +32,12 @@ describe('by coordinates', () => {
     expect(tideSource.kind).toBe('station');
     expect(Math.min(...tideTimes)).toBeLessThan(Date.parse(String(hours[0]?.time)));
     expect(Math.max(...tideTimes)).toBeGreaterThan(Date.parse(String(hours.at(-1)?.time)));
+  });
+
+  it("uses the provider's sea level on a coast without a gauge", async () => {
+    const { tidePoints, tideSource } = await getForecast(UNGAUGED_COAST);
+    expect(tideSource).toMatchObject({ kind: 'model', confidence: 'low' });
+    expect(tidePoints.map(({ type }) => type)).toContain('high');
   });
 
   it('names the zone of the point', async () => {

@@ -21,6 +21,13 @@ interface OpenApiDocument {
   components: { schemas: Record<string, JsonSchema> };
 }
 
+interface MalformedRequest {
+  name: string;
+  body?: RequestInit['body'];
+  headers?: Record<string, string>;
+  status: number;
+}
+
 const RUN_COUNT = Number(process.env.GENERATED_INPUT_RUNS ?? 40);
 
 const document = JSON.parse(readFileSync('openapi.json', 'utf8')) as OpenApiDocument;
@@ -106,7 +113,7 @@ const oversizedBody = JSON.stringify('x'.repeat(MAX_BODY_BYTES));
 const nestedBody = '['.repeat(100_000) + ']'.repeat(100_000);
 
 describe.each(routes.filter(({ requestBody }) => requestBody))('$method $path', (route) => {
-  it.each([
+  it.each<MalformedRequest>([
     { name: 'an oversized body', body: oversizedBody, status: 413 },
     {
       name: 'a body that inflates past the limit',
@@ -118,7 +125,7 @@ describe.each(routes.filter(({ requestBody }) => requestBody))('$method $path', 
     { name: 'truncated JSON', body: '{"text":', status: 400 },
     { name: 'deeply nested JSON', body: nestedBody, status: 400 },
     { name: 'invalid UTF-8', body: Buffer.from([0x7b, 0xff, 0xfe]), status: 400 },
-    { name: 'no body', body: undefined, status: 400 },
+    { name: 'no body', status: 400 },
     { name: 'plain text', body: 'text', headers: { 'Content-Type': 'text/plain' }, status: 400 },
     {
       name: 'an unknown charset',

@@ -9,6 +9,7 @@ import {
 } from '../support/open-meteo-stub.js';
 import {
   createUncachedPoint,
+  UNGAUGED_COAST,
   useFrozenClock,
   useOpenMeteoStub,
 } from '../support/provider-fixtures.js';
@@ -73,6 +74,12 @@ describe.each(FAULTS)('when the provider %s', (_name, handler) => {
     stub.handlers.weather = handler;
     expect((await requestGrid()).body).toEqual({ ...cachedGrid, refreshFailed: true });
   });
+});
+
+it('reports the tide of a coast without a gauge as unavailable if marine data fails', async () => {
+  stub.handlers.marine = replyWithJson({ error: true }, 500);
+  const { body } = await requestForecast(UNGAUGED_COAST).expect(200);
+  expect(body.tideSource.kind).toBe('unavailable');
 });
 
 it('does not repeat a failed request before the retry delay', async () => {

@@ -4,6 +4,8 @@ import { startOpenMeteoStub, type OpenMeteoStub } from './open-meteo-stub.js';
 
 export const CARCAVELOS = { lat: 38.679, lon: -9.336 };
 export const MADRID = { lat: 40.417, lon: -3.704 };
+/** Goa, more than 150 km from a usable tide station. */
+export const UNGAUGED_COAST = { lat: 15.55, lon: 73.75 };
 
 let pointCount = 0;
 

@@ -1,12 +1,8 @@
 import type { Confidence } from '../../common/schemas/confidence.schema.js';
 import { DAY_MS, floorToPeriod, HOUR_MS } from '../../common/time/durations.js';
+import type { TimeRange } from '../tides/prediction/tide-curve.js';
 import type { MarineHour, WeatherHour } from '../weather-provider/weather-provider.js';
 import type { ForecastHour } from './forecast.schemas.js';
-
-export interface TimeRange {
-  start: Date;
-  end: Date;
-}
 
 type CompleteWeatherHour = WeatherHour & { tempC: number; windKmh: number; windDirDeg: number };
 

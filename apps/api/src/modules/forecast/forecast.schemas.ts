@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { attributionSchema } from '../../common/schemas/attribution.schema.js';
 import { confidenceSchema } from '../../common/schemas/confidence.schema.js';
 import { coordinatesQuerySchema } from '../../common/schemas/coordinates.schema.js';
+import { idSchema } from '../records/record-fields.schema.js';
 import { tidePointSchema, tideSourceSchema } from '../tides/tides.schemas.js';
 
 export const forecastQuerySchema = coordinatesQuerySchema
   .partial()
-  .extend({ placeId: z.uuid().optional() });
+  .extend({ placeId: idSchema.optional() });
 
 const forecastHourSchema = z
   .object({
