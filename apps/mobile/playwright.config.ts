@@ -63,6 +63,7 @@ export default defineConfig<AppOptions & ScreenshotOptions>({
     baseURL: previewUrl,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    screenshot: 'only-on-failure',
     locale: 'en-GB',
     timezoneId: 'Europe/Lisbon',
     actionTimeout: 30_000,

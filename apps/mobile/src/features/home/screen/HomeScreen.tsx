@@ -1,8 +1,8 @@
-import { Text } from '../../../components/ui/Text';
 import { SelectedPlaceGate } from '../../selection/components/SelectedPlaceGate';
+import { HomeView } from './HomeView';
 
 export function HomeScreen() {
   return (
-    <SelectedPlaceGate title="Sandglass">{(place) => <Text>{place.name}</Text>}</SelectedPlaceGate>
+    <SelectedPlaceGate title="Sandglass">{(place) => <HomeView place={place} />}</SelectedPlaceGate>
   );
 }

@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+
+import type { Forecast } from '../../../domain/forecast/types';
+import type { Place } from '../../../domain/records/place';
+import { isTidal } from '../../../domain/tide/tidePreference';
+import { getTideHeight } from '../../../domain/tide/tideState';
+import type { LocalDate } from '../../../domain/time/calendar';
+import { getDayBounds } from '../../../domain/time/zonedTime';
+import { useForecast } from '../../../services/forecast/useForecast';
+import { useTides } from '../../../services/forecast/useTides';
+import { useRecordStore } from '../../../services/storage/recordStore';
+
+/** Stands for a forecast that has not arrived, so that daylight can still be shown. */
+const EMPTY_FORECAST: Forecast = {
+  timezone: 'UTC',
+  hours: [],
+  tidePoints: [],
+  tideSource: {
+    kind: 'unavailable',
+    confidence: 'unknown',
+    stationName: null,
+    locality: null,
+    distanceKm: null,
+    datum: null,
+    stationsDisagree: false,
+  },
+  attributions: [],
+  simulated: false,
+  refreshFailed: false,
+};
+
+function lacksTides({ tidePoints, tideSource }: Forecast, place: Place, date: LocalDate): boolean {
+  const { endMs } = getDayBounds(date, place.timezone);
+  return isTidal(tideSource) && getTideHeight(tidePoints, endMs) === null;
+}
+
+/** The place's forecast, and `dayForecast`, which adds the tides of a date that it lacks. */
+export function useDayForecast(place: Place, date: LocalDate) {
+  const remote = useForecast(place);
+  const forecast = remote.data ?? EMPTY_FORECAST;
+  const isLoading = !remote.data && !remote.problem;
+  const needsTides = !isLoading && lacksTides(forecast, place, date);
+  // One request for the whole trip keeps its other days available offline.
+  const trip = useRecordStore(({ trips }) =>
+    trips.find(
+      (item) => item.placeId === place.id && item.startDate <= date && date <= item.endDate,
+    ),
+  );
+  const tides = useTides(place, trip ?? { startDate: date, endDate: date }, needsTides);
+
+  const dayForecast = useMemo(
+    () => (needsTides && tides.data ? { ...forecast, ...tides.data } : forecast),
+    [forecast, needsTides, tides.data],
+  );
+  const areTidesLoading = needsTides && !tides.data && !tides.problem;
+  return { remote, forecast, dayForecast, isLoading, areTidesLoading };
+}
