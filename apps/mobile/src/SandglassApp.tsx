@@ -1,5 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 
+import { AppErrorBoundary } from './features/errors/components/AppErrorBoundary';
 import type { Adapters } from './platform/adapters';
 import { ServicesProvider } from './services/ServicesProvider';
 
@@ -8,8 +9,10 @@ const routeContext = require.context('../app');
 /** The whole app. Each entry point renders it with its own adapters. */
 export function SandglassApp({ adapters }: { adapters: Adapters }) {
   return (
-    <ServicesProvider adapters={adapters}>
-      <ExpoRoot context={routeContext} />
-    </ServicesProvider>
+    <AppErrorBoundary onError={adapters.reportError}>
+      <ServicesProvider adapters={adapters}>
+        <ExpoRoot context={routeContext} />
+      </ServicesProvider>
+    </AppErrorBoundary>
   );
 }

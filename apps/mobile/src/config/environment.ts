@@ -2,9 +2,11 @@ import { z } from 'zod';
 
 const environmentSchema = z.object({
   apiUrl: z.url({ error: 'EXPO_PUBLIC_API_URL must be the URL of the Sandglass server.' }),
+  sentryDsn: z.url({ error: 'EXPO_PUBLIC_SENTRY_DSN must be a Sentry DSN.' }).optional(),
 });
 
 // Expo inlines each variable at build time, so each must be read by its full name.
 export const environment = environmentSchema.parse({
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN || undefined,
 });

@@ -7,8 +7,8 @@ import { MINUTE_MS, toEpochMs } from '../../domain/time/instant';
 import { getFormatter } from '../../i18n/useFormatter';
 import type { ReminderContent, ReminderTarget } from '../../platform/reminderScheduler';
 import type { Services } from '../createServices';
-import { readCachedResponse, getCacheFileName } from '../forecast/responseCache';
 import { createForecastQuery } from '../forecast/forecastQuery';
+import { getCacheFileName, readCachedResponse } from '../forecast/responseCache';
 import { useRecordStore } from '../storage/recordStore';
 import type { ActiveReminder } from './activeReminders';
 
