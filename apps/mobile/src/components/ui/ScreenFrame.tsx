@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, size, spacing } from '../../theme/tokens';
@@ -16,6 +20,7 @@ interface ScreenFrameProps extends TitleBarProps {
   hasColumns?: boolean;
   /** False when the content is a list or a map that fills the screen and scrolls by itself. */
   isScrollable?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -25,6 +30,7 @@ export function ScreenFrame({
   isTab = false,
   hasColumns = false,
   isScrollable = true,
+  scrollRef,
   children,
   ...titleBarProps
 }: ScreenFrameProps) {
@@ -41,6 +47,7 @@ export function ScreenFrame({
       </View>
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={footerHeight + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"

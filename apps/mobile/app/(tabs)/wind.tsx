@@ -1,0 +1,1 @@
+export { WindScreen as default } from '../../src/features/wind/screen/WindScreen';

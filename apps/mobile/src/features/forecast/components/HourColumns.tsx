@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '../../../theme/tokens';
+
+const LEAD_WIDTH = 120;
+const CELLS_WIDTH = 170;
+
+/**
+ * The table's grid: a lead, then equal cells. On a narrow screen or with large text the cells wrap
+ * below the lead, in every row alike.
+ */
+export function HourColumns({ lead, children }: { lead: ReactNode; children: ReactNode }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      <View style={[styles.group, { flexGrow: 1, flexBasis: LEAD_WIDTH * fontScale }]}>{lead}</View>
+      <View style={[styles.group, styles.cells, { flexBasis: CELLS_WIDTH * fontScale }]}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  group: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  cells: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,86 @@
+export const forecast = {
+  changeBeach: 'Strand wechseln',
+  dayAndTime: '{{day}}, {{time}}',
+  current: {
+    wind: 'Wind {{speed}}',
+    water: 'Wasser {{temperature}}',
+    missing: 'Keine Vorhersage für diese Stunde',
+  },
+  column: {
+    swim: 'Baden',
+  },
+  comfort: {
+    good: 'Gut',
+    fair: 'Mäßig',
+    poor: 'Schlecht',
+  },
+  risk: {
+    low: 'Gering',
+    medium: 'Mittel',
+    high: 'Hoch',
+  },
+  table: {
+    labelledValue: '{{label}}: {{value}}',
+    showAll: 'Alle {{total}} Stunden anzeigen',
+    showFewer: 'Weniger Stunden anzeigen',
+    bestHour: 'Beste Stunde',
+    windInRange: 'Wind in deinem Bereich',
+    fromAir: 'Nach der Luft geschätzt',
+    missingHours_one: 'Für {{count}} Stunde fehlt die Vorhersage.',
+    missingHours_other: 'Für {{count}} Stunden fehlt die Vorhersage.',
+  },
+  uncovered: {
+    arrival: 'Die Vorhersage kommt am {{date}}.',
+    message: 'Der Wetterdienst hat dafür keine Stunden geliefert. Schau später wieder vorbei.',
+    openPlan: 'Gezeiten und Tageslicht',
+  },
+  week: {
+    title: '7 Tage',
+    hint: 'Zeitfenster ab',
+    range: 'Von {{min}} bis {{max}}',
+  },
+  hour: {
+    suitable: 'Passt zu deiner Routine',
+    unsuitable: 'Passt nicht zu deiner Routine',
+    unchecked: 'Ohne Gezeiten nicht prüfbar',
+    status: {
+      pass: 'Erfüllt',
+      fail: 'Nicht erfüllt',
+      unchecked: 'Nicht geprüft',
+    },
+    range: 'Dein Bereich: {{range}}',
+    limit: 'Deine Grenze: {{limit}}',
+    choice: 'Deine Wahl: {{choice}}',
+    sunrise: 'Aufgang {{time}}',
+    sunset: 'Untergang {{time}}',
+    polarDay: 'Die Sonne geht nicht unter',
+  },
+  source: {
+    button: 'Quelle',
+    title: 'Quelle und Verlässlichkeit',
+    forDate: 'Für {{date}}',
+    leadTime: {
+      high: 'Bis 48 Stunden im Voraus sind Vorhersagen am verlässlichsten.',
+      medium: 'Zwei bis fünf Tage im Voraus können sich Details noch ändern.',
+      low: 'Mehr als fünf Tage im Voraus ist das nur ein Trend.',
+      unknown: 'Für diesen Tag reicht die Vorhersage nicht für eine Einschätzung.',
+    },
+    reason: {
+      stale: 'Gesenkt: Die Vorhersage ist älter als 6\u00A0Stunden.',
+      missingRain: 'Gesenkt: Die Regenwahrscheinlichkeit fehlt.',
+      lowConfidenceTide:
+        'Gesenkt: Deine Routine hängt von den Gezeiten ab, die hier unsicher sind.',
+      uncheckedLimit: 'Gesenkt: Für eine deiner Grenzen fehlen Daten.',
+    },
+    weather: 'Wetter',
+    provider: 'Anbieter',
+    station: 'Pegel',
+    distance: '{{distance}} vom Strand',
+    model: 'Meeresmodell',
+    modelNote:
+      'Kein Pegel liegt in der Nähe, daher können die Zeiten um eine Stunde oder mehr abweichen.',
+    datum: 'Bezugshöhe',
+    datumNote: 'Die Höhen sind ungefähr und ab diesem Niveau gemessen.',
+    stationsDisagree: 'Nahe Pegel weichen bei den Zeiten voneinander ab.',
+  },
+};
