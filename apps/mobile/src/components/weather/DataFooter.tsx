@@ -1,12 +1,12 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Attribution } from '../../domain/forecast/types';
-import { size, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
+import { AttributionLinks } from '../AttributionLinks';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 interface DataFooterProps {
   attributions: readonly Attribution[];
@@ -24,32 +24,11 @@ export function DataFooter({ attributions, isSimulated }: DataFooterProps) {
       <Text variant="caption" color="textSecondary" align="center">
         {t('weather.disclaimer')}
       </Text>
-      <View style={styles.links}>
-        {attributions.map(({ text, url }) => (
-          <Touchable
-            key={text}
-            role="link"
-            style={styles.link}
-            onPress={() => void Linking.openURL(url)}
-          >
-            <Text variant="caption" color="primary" align="center" style={styles.linkText}>
-              {text}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
+      <AttributionLinks attributions={attributions} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   footer: { alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.lg,
-  },
-  link: { minHeight: size.touchTarget, maxWidth: '100%', justifyContent: 'center' },
-  linkText: { textDecorationLine: 'underline' },
 });

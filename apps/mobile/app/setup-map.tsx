@@ -1,0 +1,1 @@
+export { MapPickerScreen as default } from '../src/features/setup/screen/MapPickerScreen';
