@@ -1,6 +1,8 @@
+import { expect } from '@playwright/test';
+
 import { createApiClient, unwrapResponse } from '../../src/services/api/apiClient';
 import type { Records } from '../../src/services/sync/recordWrites';
-import { apiUrl } from './addresses';
+import { apiUrl, inboxUrl } from './addresses';
 
 export const realServer = { baseUrl: apiUrl, fetch };
 
@@ -33,3 +35,20 @@ export async function createAccount(records: Partial<Records> = {}) {
 }
 
 export type TestAccount = Awaited<ReturnType<typeof createAccount>>;
+
+interface InboxEmail {
+  to: { address: string }[];
+  subject: string;
+  text: string;
+}
+
+/** Reads the dev inbox, which has received the e-mail over SMTP. */
+export async function waitForEmail(address: string) {
+  let email: InboxEmail | undefined;
+  await expect(async () => {
+    const emails = (await (await fetch(`${inboxUrl}/api/email`)).json()) as InboxEmail[];
+    email = emails.find(({ to }) => to[0].address === address);
+    expect(email).toBeDefined();
+  }).toPass();
+  return { subject: email?.subject, link: String(email?.text.match(/http\S+/)) };
+}

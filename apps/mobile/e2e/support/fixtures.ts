@@ -59,6 +59,12 @@ async function seedSession(page: Page, { user, sessionToken }: TestAccount) {
   );
 }
 
+/** Loads `url` as a cold start, and waits until the app's code runs. */
+export async function loadPage(page: Page, url: string) {
+  await page.goto(url);
+  await page.getByTestId('dev-panel-tab').waitFor({ timeout: 90_000 });
+}
+
 /** Rewrites the real API's forecast on its way to the page. */
 export async function transformForecast(page: Page, transform: (forecast: Forecast) => Forecast) {
   await page.route(/\/forecast\?(lat|placeId)=/, async (route) => {
@@ -95,7 +101,7 @@ export const test = base.extend<
         selection: options.selection ?? {},
         records: { ...records, owner: account?.user ?? null, syncedAtMs: account ? 0 : null },
       });
-      await page.goto(url);
+      await loadPage(page, url);
     });
     base.expect(pageErrors).toEqual([]);
   },

@@ -44,10 +44,17 @@ function measureOverflowHeight(): number {
   return Math.max(0, ...overflows);
 }
 
+/** Skia paints a few frames after React commits, however long those frames take. */
+async function waitForPaint(page: Page) {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  for (let frame = 0; frame < 3; frame++)
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
 async function growViewport(page: Page, viewport: { width: number; height: number }) {
   const height = viewport.height + (await page.evaluate(measureOverflowHeight));
   await page.setViewportSize({ ...viewport, height });
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await waitForPaint(page);
 }
 
 export const test = base.extend<
@@ -61,7 +68,7 @@ export const test = base.extend<
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
     await provide(async (name, { isFullHeight = false } = {}) => {
       if (fontScale !== 1) await page.evaluate(scaleTexts, fontScale);
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await waitForPaint(page);
       if (isFullHeight && viewport) await growViewport(page, viewport);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, testInfo.project.name, `${name}.png`),

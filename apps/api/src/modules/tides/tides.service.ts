@@ -1,3 +1,4 @@
+import type { Station } from '@neaps/tide-database';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import type { Attribution } from '../../common/schemas/attribution.schema.js';
@@ -31,6 +32,12 @@ export interface TidePrediction {
   tidePoints: TidePoint[];
   tideSource: TideSource;
   attributions: Attribution[];
+}
+
+/** Short enough to show beside the data; the linked page holds the full citation and the changes. */
+function createStationAttribution({ source, license }: Station): Attribution {
+  const terms = license.type === 'cc-by-4.0' ? 'CC BY 4.0, modified' : license.type;
+  return { text: `Tides: ${source.name} via Neaps (${terms})`, url: STATION_DATABASE_URL };
 }
 
 function createEmptyPrediction(
@@ -80,7 +87,7 @@ export class TidesService {
       tidePoints:
         site.kind === 'station' ? buildTidePoints(predictStationCurve(station, range), range) : [],
       tideSource: describeStationSource(site.kind, site.selection),
-      attributions: [{ text: station.attribution, url: STATION_DATABASE_URL }],
+      attributions: [createStationAttribution(station)],
     };
   }
 

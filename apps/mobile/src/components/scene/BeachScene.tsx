@@ -44,7 +44,7 @@ export function BeachScene({
   const isRaining = scene.weather === 'rain' || scene.weather === 'thunderstorm';
   const progress = isSunUp ? scene.sunProgress : MOON_PROGRESS;
   const discX = width * (0.36 + 0.52 * progress);
-  const discY = horizonY - arcHeight * Math.sin(Math.PI * progress);
+  const discY = horizonY - arcHeight * Math.sqrt(Math.max(0, Math.sin(Math.PI * progress)));
   const cloudProps = { color: palette.cloud, rainColor: isRaining ? palette.rain : undefined };
 
   return (
@@ -57,7 +57,9 @@ export function BeachScene({
         />
       </Rect>
       {isSkyVisible && !isSunUp && <Stars width={width} height={horizonY - 16 * scale} />}
-      {isSkyVisible && isSunUp && <Sun x={discX} y={discY} radius={19 * scale} />}
+      {isSkyVisible && isSunUp && (
+        <Sun x={discX} y={discY} radius={19 * scale} glowOpacity={isNight ? 0.25 : 0.7} />
+      )}
       {isSkyVisible && !isSunUp && <Moon x={discX} y={discY} radius={14 * scale} />}
       {scene.weather === 'partlyCloudy' && (
         <Cloud x={discX + 20 * scale} y={discY + 9 * scale} scale={0.8 * scale} {...cloudProps} />

@@ -21,10 +21,16 @@ function Glow({ x, y, radius, color, opacity }: DiscProps & { color: string; opa
   );
 }
 
-export function Sun({ x, y, radius }: DiscProps) {
+export function Sun({ x, y, radius, glowOpacity = 0.7 }: DiscProps & { glowOpacity?: number }) {
   return (
     <>
-      <Glow x={x} y={y} radius={radius * 3.4} color={illustrationColors.sunGlow} opacity={0.7} />
+      <Glow
+        x={x}
+        y={y}
+        radius={radius * 3.4}
+        color={illustrationColors.sunGlow}
+        opacity={glowOpacity}
+      />
       <Circle cx={x} cy={y} r={radius} color={illustrationColors.sun} />
     </>
   );

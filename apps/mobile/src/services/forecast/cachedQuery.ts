@@ -2,7 +2,12 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { MINUTE_MS } from '../../domain/time/instant';
 import type { FileCache } from '../../platform/adapters';
-import { readCachedResponse, writeCachedResponse, type CachedResponse } from './responseCache';
+import {
+  readCachedResponse,
+  writeCachedResponse,
+  type CachedResponse,
+  type CacheFile,
+} from './responseCache';
 
 const REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
 const RETRY_INTERVAL_MS = MINUTE_MS;
@@ -15,19 +20,19 @@ export function hasRefreshFailed(data: object | undefined): boolean {
 /** Options for a query that starts from its cache file and rewrites it after each response. */
 export function createCachedQuery<Data extends object>(
   fileCache: FileCache,
-  fileName: string,
+  file: CacheFile,
   requestData: () => Promise<Data>,
 ) {
   let cached: CachedResponse<Data> | null = null;
   return queryOptions<Data>({
-    queryKey: [fileName],
+    queryKey: [file.name],
     async queryFn() {
       const data = await requestData();
-      writeCachedResponse(fileCache, fileName, data);
+      writeCachedResponse(fileCache, file, data);
       return data;
     },
     initialData() {
-      cached = readCachedResponse<Data>(fileCache, fileName);
+      cached = readCachedResponse<Data>(fileCache, file);
       return cached?.data;
     },
     initialDataUpdatedAt: () => cached?.fetchedAtMs,

@@ -18,36 +18,59 @@ const CACHE_VERSION = 1;
 const cacheFileSchema = z.object({
   version: z.literal(CACHE_VERSION),
   fetchedAtMs: z.number(),
-  data: z.looseObject({ attributions: z.array(z.unknown()) }),
+  data: z.unknown(),
 });
+
+const listSchema = z.array(z.unknown());
+const tidesOutline = z.object({
+  tidePoints: listSchema,
+  tideSource: z.object({}),
+  attributions: listSchema,
+});
+
+/** Top-level fields only: checking every hour of 50 forecasts would delay the first frame. */
+const RESPONSE_OUTLINES = {
+  forecast: tidesOutline.extend({ hours: listSchema }),
+  tides: tidesOutline,
+  wind: z.object({ times: listSchema, points: listSchema, attributions: listSchema }),
+};
+
+type ResponseKind = keyof typeof RESPONSE_OUTLINES;
+
+export interface CacheFile {
+  name: string;
+  kind: ResponseKind;
+}
 
 function getFilePrefix({ lat, lon }: Coordinates): string {
   return `${lat}_${lon}_`;
 }
 
-export function getCacheFileName(coordinates: Coordinates, kind: string): string {
-  return `${getFilePrefix(coordinates)}${kind}.json`;
+/** `suffix` tells apart several responses of one kind at one location. */
+export function getCacheFile(coordinates: Coordinates, kind: ResponseKind, suffix = ''): CacheFile {
+  return { name: `${getFilePrefix(coordinates)}${kind}${suffix}.json`, kind };
 }
 
 /** Null when the file is missing or corrupt; the next response replaces it. */
 export function readCachedResponse<Data>(
   fileCache: FileCache,
-  fileName: string,
+  file: CacheFile,
 ): CachedResponse<Data> | null {
   try {
-    const text = fileCache.read(fileName);
+    const text = fileCache.read(file.name);
     if (text === null) return null;
     const { fetchedAtMs, data } = cacheFileSchema.parse(JSON.parse(text));
+    RESPONSE_OUTLINES[file.kind].parse(data);
     return { fetchedAtMs, data: data as Data };
   } catch {
     return null;
   }
 }
 
-export function writeCachedResponse(fileCache: FileCache, fileName: string, data: unknown) {
+export function writeCachedResponse(fileCache: FileCache, file: CacheFile, data: unknown) {
   try {
     fileCache.write(
-      fileName,
+      file.name,
       JSON.stringify({ version: CACHE_VERSION, fetchedAtMs: Date.now(), data }),
     );
   } catch {

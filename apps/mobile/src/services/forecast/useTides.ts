@@ -7,7 +7,7 @@ import { useIsOnline } from '../device/deviceStore';
 import { useServices } from '../ServicesProvider';
 import { createCachedQuery } from './cachedQuery';
 import { toRemoteData, type RemoteData } from './remoteData';
-import { getCacheFileName, type Coordinates } from './responseCache';
+import { getCacheFile, type Coordinates } from './responseCache';
 
 /** Tides for dates that the forecast does not cover. Nothing is requested unless `isEnabled`. */
 export function useTides(
@@ -18,7 +18,7 @@ export function useTides(
   const { api, adapters } = useServices();
   const options = createCachedQuery<Tides>(
     adapters.fileCache,
-    getCacheFileName({ lat, lon }, `tides-${startDate}-${endDate}`),
+    getCacheFile({ lat, lon }, 'tides', `-${startDate}-${endDate}`),
     () =>
       unwrapResponse(api.GET('/tides', { params: { query: { lat, lon, startDate, endDate } } })),
   );

@@ -27,7 +27,7 @@ const MAX_FONT_SCALE = 1.2;
 
 export function DateSelector({ days, selectedDate, isLoading, onSelectDate }: DateSelectorProps) {
   const { t, formatDate } = useFormatter();
-  const { colors, cardShadow } = useTheme();
+  const { colors } = useTheme();
   const { width, isShort, getSidePadding } = useScreenLayout();
   const scrollRef = useRef<ScrollView>(null);
   const sidePadding = getSidePadding(size.twoColumnMax);
@@ -74,7 +74,7 @@ export function DateSelector({ days, selectedDate, isLoading, onSelectDate }: Da
             style={[
               styles.day,
               isShort && styles.inlineDay,
-              { width: dayWidth, boxShadow: cardShadow },
+              { width: dayWidth, boxShadow: `0 4px 7px ${colors.shadow}` },
               { backgroundColor: isSelected ? colors.primary : colors.card },
             ]}
             onPress={() => onSelectDate(date)}

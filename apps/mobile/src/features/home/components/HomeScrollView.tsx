@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   interpolate,
-  useAnimatedRef,
+  useAnimatedScrollHandler,
   useAnimatedStyle,
-  useScrollOffset,
+  useSharedValue,
 } from 'react-native-reanimated';
 
 import { useScreenLayout } from '../../../components/ui/useScreenLayout';
@@ -16,15 +16,15 @@ const COVER_FADE_DISTANCE = 24;
 export function HomeScrollView({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
   const { insets, tabBarClearance } = useScreenLayout();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const coverStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), [0, COVER_FADE_DISTANCE], [0, 1], 'clamp'),
   }));
   return (
     <>
       <Animated.ScrollView
-        ref={scrollRef}
+        onScroll={handleScroll}
         bounces={false}
         contentContainerStyle={{ paddingBottom: tabBarClearance }}
       >

@@ -8,13 +8,15 @@ import { planStatusStyles } from '../../../components/weather/planStatusStyles';
 import type { NowEvaluation } from '../../../domain/plan/evaluateNow';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { spacing } from '../../../theme/tokens';
+import { formatFailureLabel } from '../model/failureText';
 import { CardHeading } from './CardHeading';
 import { ChipRow } from './ChipRow';
 import { OutingChips } from './OutingChips';
 
 /** The outcome of leaving this minute, whichever date is selected. */
 export function NowCard({ evaluation, timezone }: { evaluation: NowEvaluation; timezone: string }) {
-  const { t, formatTime } = useFormatter(timezone);
+  const format = useFormatter(timezone);
+  const { t, formatTime } = format;
   const { status, failures, arriveAt } = evaluation;
   return (
     <Card accessible testID="now-card" style={styles.card}>
@@ -31,12 +33,12 @@ export function NowCard({ evaluation, timezone }: { evaluation: NowEvaluation; t
           </>
         )}
         {status === 'noData' && <Chip {...planStatusStyles.noData} label={t('home.now.noData')} />}
-        {failures.map(({ reason }) => (
+        {failures.map((failure) => (
           <Chip
-            key={reason}
-            icon={getReasonIcon(reason)}
+            key={failure.reason}
+            icon={getReasonIcon(failure.reason)}
             tone="warning"
-            label={t(`weather.reason.${reason}`)}
+            label={formatFailureLabel(failure, format)}
           />
         ))}
       </ChipRow>

@@ -18,6 +18,18 @@ function roundAwayFromLimit(observed: Bounds, limit: number, unit: Unit): Bounds
   };
 }
 
+function describeRangeFailure(
+  failure: FactorFailure & { observed: Bounds; limit: number },
+  format: Formatter,
+) {
+  const isWind = failure.factor === 'wind';
+  const unit = isWind ? format.units.wind : format.units.temperature;
+  return {
+    formatValue: isWind ? format.formatWind : format.formatTemperature,
+    observed: roundAwayFromLimit(failure.observed, failure.limit, unit),
+  };
+}
+
 /** One sentence or two that set what the forecast says against the routine's limit. */
 export function formatFailure(failure: FactorFailure, format: Formatter): string {
   const { t, units } = format;
@@ -27,11 +39,9 @@ export function formatFailure(failure: FactorFailure, format: Formatter): string
     case 'tooHot':
     case 'tooCalm':
     case 'tooWindy': {
-      const isWind = failure.factor === 'wind';
-      const formatValue = isWind ? format.formatWind : format.formatTemperature;
-      const unit = isWind ? units.wind : units.temperature;
+      const { formatValue, observed } = describeRangeFailure(failure, format);
       return t(`home.${failure.isAllDay ? 'allDayFailure' : 'failure'}.${failure.reason}`, {
-        observed: formatValue(roundAwayFromLimit(failure.observed, failure.limit, unit)),
+        observed: formatValue(observed),
         limit: formatValue(failure.limit),
       });
     }
@@ -74,5 +84,21 @@ export function formatFailure(failure: FactorFailure, format: Formatter): string
       });
     default:
       return t(`home.failure.${failure.reason}`);
+  }
+}
+
+/** A few words for a chip, with the worst temperature or wind: "Too cool · 16°". */
+export function formatFailureLabel(failure: FactorFailure, format: Formatter): string {
+  const label = format.t(`weather.reason.${failure.reason}`);
+  switch (failure.reason) {
+    case 'tooCold':
+    case 'tooHot':
+    case 'tooCalm':
+    case 'tooWindy': {
+      const { formatValue, observed } = describeRangeFailure(failure, format);
+      return `${label} · ${formatValue(observed.min > failure.limit ? observed.max : observed.min)}`;
+    }
+    default:
+      return label;
   }
 }

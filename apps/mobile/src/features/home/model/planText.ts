@@ -29,11 +29,11 @@ export function formatPlanReason(
   const { t } = format;
   const { tide, conditions } = details;
   const sentences = [
-    tide && formatTide(tide, format),
     conditions &&
       t(`home.plan.weather.${getWindStrength(conditions.windKmh.mean)}`, {
         temperature: format.formatTemperature(conditions.tempC.mean),
       }),
+    tide && formatTide(tide, format),
     plan.status === 'ok' && t('home.plan.goodUntil', { time: format.formatTime(plan.goodUntil) }),
   ];
   return sentences.filter(Boolean).join(' ');
