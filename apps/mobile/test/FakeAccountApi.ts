@@ -22,7 +22,7 @@ class FakeAccount {
     trips: [],
     reminders: [],
   };
-  private readonly deletedIds = new Set<string>();
+  readonly deletedIds = new Set<string>();
 
   putRecords(kind: RecordKind, records: SyncedRecord[], nowMs: number) {
     const stored = new Map(this.records[kind].map((record) => [getRecordKey(record), record]));
@@ -46,7 +46,8 @@ class FakeAccount {
   }
 
   deleteRecord(id: string) {
-    this.deletedIds.add(id);
+    const trips = this.records.trips.filter((trip) => getPlaceId(trip) === id);
+    for (const deletedId of [id, ...trips.map(getRecordKey)]) this.deletedIds.add(deletedId);
     for (const kind of RECORD_KINDS) {
       this.records[kind] = this.records[kind].filter(
         (record) => getRecordKey(record) !== id && getPlaceId(record) !== id,
@@ -86,6 +87,7 @@ export class FakeAccountApi {
     addPrivateRoute('DELETE /account', (userId) => void this.accounts.delete(userId));
     addPrivateRoute('GET /account/snapshot', (userId) => ({
       ...this.getAccount(userId).records,
+      deletedIds: [...this.getAccount(userId).deletedIds],
       serverTime: new Date(this.getNowMs()).toISOString(),
     }));
     for (const kind of RECORD_KINDS) {

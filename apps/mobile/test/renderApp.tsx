@@ -8,6 +8,7 @@ import { ServicesProvider } from '../src/services/ServicesProvider';
 import { writeStoredSession } from '../src/services/session/sessionPersistence';
 import { useSessionStore } from '../src/services/session/sessionStore';
 import { useSignInRequestStore } from '../src/services/session/signInRequestStore';
+import { useFeedbackDraftStore } from '../src/services/storage/feedbackDraftStore';
 import { useRecordStore, type Records } from '../src/services/storage/recordStore';
 import { useSelectionStore, type Selection } from '../src/services/storage/selectionStore';
 import { useSettingsStore, type Settings } from '../src/services/storage/settingsStore';
@@ -36,6 +37,7 @@ function resetStores() {
   useSignInRequestStore.setState(useSignInRequestStore.getInitialState());
   useNotificationStore.setState(useNotificationStore.getInitialState());
   useSchedulerStore.setState(useSchedulerStore.getInitialState());
+  useFeedbackDraftStore.setState(useFeedbackDraftStore.getInitialState());
   useDeviceStore.setState({ languageTags: ['en-GB'], uses24HourClock: true });
   hideToast();
 }
@@ -85,6 +87,8 @@ export async function restartApp(app: { unmount: () => void; adapters: TestAdapt
   app.unmount();
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   resetStores();
+  // The reset is persisted too, and must finish before the entries are put back.
+  await advanceTime(0);
   await AsyncStorage.multiSet(entries.map(([key, value]) => [key, value ?? '']));
   return launchApp(app.adapters, url);
 }

@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test';
 
 import { createAccount, createSignInToken, generateEmail } from '../support/accounts';
+import { loadPage } from '../support/fixtures';
 import { BEACHES, buildRecords } from '../support/places';
 import { expect, test } from '../support/screenshotFixtures';
 
@@ -45,7 +46,7 @@ test('Opening a sign-in link', async ({ page, t, launchApp, capture }) => {
   await expect(page.getByText(t('account.confirm.title'))).toBeVisible();
   await capture('sign-in-confirm', { isFullHeight: true });
 
-  await page.goto(url);
+  await loadPage(page, url);
   await expect(page.getByText(t('account.expired.title'))).toBeVisible();
   await capture('sign-in-expired');
 });
@@ -54,7 +55,7 @@ test('The account', async ({ page, context, t, launchApp, capture }) => {
   const records = buildRecords([BEACHES.carcavelos, BEACHES.guincho, BEACHES.tarifa]);
   const account = await createAccount(records);
   await launchApp({ url: '/account', records, account });
-  await expect(page.getByText(t('account.sync.status.synced'))).toBeVisible();
+  await expect(page.getByText(t('account.sync.status.synced')).last()).toBeVisible();
   await capture('account');
 
   await context.setOffline(true);
@@ -71,10 +72,10 @@ test('The account', async ({ page, context, t, launchApp, capture }) => {
 
   await account.api.DELETE('/auth/session');
   await context.setOffline(false);
-  await expect(page.getByText(t('account.sync.status.signInRequired'))).toBeVisible();
+  await expect(page.getByText(t('account.sync.status.signInRequired')).last()).toBeVisible();
   await capture('account-sign-in-required', { isFullHeight: true });
 
-  await page.goto(`/sign-in?token=${await createSignInToken(generateEmail())}`);
+  await loadPage(page, `/sign-in?token=${await createSignInToken(generateEmail())}`);
   await expect(page.getByText(t('account.confirm.switchTitle'))).toBeVisible();
   await capture('sign-in-switch', { isFullHeight: true });
 });
@@ -93,7 +94,7 @@ test('A guest place and a full account', async ({ page, t, launchApp, capture })
   await expect(page.getByText(t('account.rejected.group'), { exact: true })).toBeVisible();
   await capture('account-rejected', { isFullHeight: true });
 
-  await page.goto(url);
+  await loadPage(page, url);
   await expect(page.getByText(t('account.alreadySignedIn.title'))).toBeVisible();
   await capture('sign-in-already');
 });

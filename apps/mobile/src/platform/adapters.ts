@@ -1,9 +1,20 @@
 import type { ReactNode } from 'react';
 
 import type { Choice } from '../components/ui/ChoiceList';
+import type { DatePickerProps } from './datePicker';
 import type { ShareFile } from './fileSharing';
+import type { ShareLink } from './linkSharing';
+import type { DeviceLocation } from './location';
 import type { MapProps } from './map';
+import type { PagerProps } from './pager';
 import type { ReminderScheduler } from './reminderScheduler';
+
+/** This build's version, and who runs the service, as the legal and support pages name them. */
+export interface AppInfo {
+  version: string;
+  operatorName: string;
+  contactEmail: string;
+}
 
 export interface ServerConnection {
   baseUrl: string;
@@ -49,10 +60,13 @@ export interface OptionPickerProps<Value extends string> {
 
 /** Everything that needs a phone. The entry point hands in an implementation. */
 export interface Adapters {
+  appInfo: AppInfo;
   server: ServerConnection;
   connectivity: Connectivity;
   fileCache: FileCache;
+  location: DeviceLocation;
   shareFile: ShareFile;
+  shareLink: ShareLink;
   reminderScheduler: ReminderScheduler;
   /** Sends an unexpected error to crash reporting. */
   reportError: (error: unknown) => void;
@@ -60,6 +74,8 @@ export interface Adapters {
   /** Rejects when the phone has no mail app. */
   openMailApp: () => Promise<void>;
   requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
+  Pager: (props: PagerProps) => ReactNode;
   MapView: (props: MapProps) => ReactNode;
+  DatePicker: (props: DatePickerProps) => ReactNode;
   OptionPicker: <Value extends string>(props: OptionPickerProps<Value>) => ReactNode;
 }

@@ -10,6 +10,7 @@ export const accountSnapshotSchema = z
     routines: z.array(routineSchema),
     trips: z.array(tripSchema),
     reminders: z.array(reminderSchema),
+    deletedIds: z.array(z.guid()).describe('The ids of deleted places and trips.'),
     serverTime: z.iso.datetime().describe('Lets a client with a wrong clock date its edits.'),
   })
   .meta({ id: 'AccountSnapshot' });

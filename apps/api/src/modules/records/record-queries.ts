@@ -64,6 +64,14 @@ export async function upsertNewerRows<Table extends RecordTable>(
     });
 }
 
+export async function listDeletedIds(connection: Connection, ownerId: string): Promise<string[]> {
+  const rows = await connection
+    .select({ id: tombstones.id })
+    .from(tombstones)
+    .where(eq(tombstones.ownerId, ownerId));
+  return rows.map(({ id }) => id);
+}
+
 /** Returns those of `ids` that have a tombstone. */
 export async function findDeletedIds(
   transaction: Transaction,

@@ -144,6 +144,15 @@ describe('deletion', () => {
     expect((await user.request.get('/account/snapshot')).body).toMatchObject(NO_RECORDS);
   });
 
+  it('is listed in the snapshot', async () => {
+    const { user, placeId, tripId } = await createAccount();
+
+    await user.request.delete(`/places/${placeId}`);
+
+    const { body } = await user.request.get('/account/snapshot');
+    expect(new Set(body.deletedIds)).toEqual(new Set([placeId, tripId]));
+  });
+
   it('can be repeated', async () => {
     const { user, placeId } = await createAccount();
     await user.request.delete(`/places/${placeId}`);

@@ -59,6 +59,10 @@ export async function completeSignIn(
   const previous = useSessionStore.getState();
   if (previous.user && previous.user.id !== user.id) await clearAccountData(services);
 
+  // Home defaults to the first place, which the merge may change.
+  const firstPlaceId = useRecordStore.getState().places.at(0)?.id ?? null;
+  useSelectionStore.setState(({ placeId }) => ({ placeId: placeId ?? firstPlaceId }));
+
   await writeStoredSession(services.adapters.secureStore, { userId: user.id, sessionToken });
   useRecordStore.setState((replica) => assignOwner(replica, user));
   useSessionStore.setState({ user, sessionToken });

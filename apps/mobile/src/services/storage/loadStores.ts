@@ -1,5 +1,6 @@
 import { useNotificationStore } from '../reminders/reminderStores';
 import { useSignInRequestStore } from '../session/signInRequestStore';
+import { useFeedbackDraftStore } from './feedbackDraftStore';
 import { useRecordStore } from './recordStore';
 import { useSelectionStore } from './selectionStore';
 import { useSettingsStore } from './settingsStore';
@@ -12,5 +13,6 @@ export async function loadStores(): Promise<void> {
     useNotificationStore.persist.rehydrate(),
     useRecordStore.persist.rehydrate(),
     useSignInRequestStore.persist.rehydrate(),
+    useFeedbackDraftStore.persist.rehydrate(),
   ]);
 }

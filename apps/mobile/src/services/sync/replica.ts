@@ -5,6 +5,7 @@ import {
   applyWrite,
   countChangedRecords,
   findStoredRecord,
+  getRecordKey,
   isPutWrite,
   listCreationWrites,
   type Records,
@@ -90,8 +91,11 @@ export function requeueRejectedWrites(replica: Replica): Replica {
   return { ...replica, queue: listUnconfirmedWrites(replica), rejectedWrites: [] };
 }
 
-export function mergeSnapshot(replica: Replica, snapshot: Records): Replica {
-  const merged = listUnconfirmedWrites(replica).reduce(applyWrite, snapshot);
+/** A deletion on another phone wins over this phone's unconfirmed edits. */
+export function mergeSnapshot(replica: Replica, snapshot: Records, deletedIds: string[]): Replica {
+  const merged = listUnconfirmedWrites(replica)
+    .filter((write) => !isPutWrite(write) || !deletedIds.includes(getRecordKey(write.record)))
+    .reduce(applyWrite, snapshot);
   // Unchanged records keep their identity, so a sync that brings nothing new renders nothing.
   return dropObsoleteRejections({
     ...replica,

@@ -52,10 +52,16 @@ async function pushAndPull(context: SyncContext): Promise<Records> {
   while (getReplica().queue.length > 0) await pushBatch(context, takeBatch(getReplica().queue));
 
   const sentAtMs = Date.now();
-  const { serverTime, ...snapshot } = await unwrapResponse(api.GET('/account/snapshot'));
+  const { serverTime, deletedIds, ...snapshot } = await unwrapResponse(
+    api.GET('/account/snapshot'),
+  );
   const syncedAtMs = Date.now();
   const clockOffsetMs = estimateClockOffset(serverTime, sentAtMs, syncedAtMs);
-  updateReplica((replica) => ({ ...mergeSnapshot(replica, snapshot), clockOffsetMs, syncedAtMs }));
+  updateReplica((replica) => ({
+    ...mergeSnapshot(replica, snapshot, deletedIds),
+    clockOffsetMs,
+    syncedAtMs,
+  }));
   return snapshot;
 }
 

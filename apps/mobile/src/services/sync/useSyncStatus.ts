@@ -9,19 +9,21 @@ import { createSyncQuery } from './syncQuery';
 export type SyncStatus =
   'guest' | 'signInRequired' | 'offline' | 'failed' | 'syncing' | 'rejected' | 'synced';
 
-export function useSyncStatus(): SyncStatus {
+/** `status` stays `failed` during a retry, so that a banner does not come and go. */
+export function useSyncStatus(): { status: SyncStatus; isSyncing: boolean } {
   const { user, sessionToken } = useSessionStore();
   const isOnline = useIsOnline();
   const hasRejectedWrites = useRecordStore((state) => state.rejectedWrites.length > 0);
-  const { isFetching, isError } = useQuery({
-    ...createSyncQuery(useServices(), sessionToken),
-    enabled: false,
-  });
+  const sync = useQuery({ ...createSyncQuery(useServices(), sessionToken), enabled: false });
 
-  if (!user) return 'guest';
-  if (!sessionToken) return 'signInRequired';
-  if (!isOnline) return 'offline';
-  if (isFetching) return 'syncing';
-  if (isError) return 'failed';
-  return hasRejectedWrites ? 'rejected' : 'synced';
+  function getStatus(): SyncStatus {
+    if (!user) return 'guest';
+    if (!sessionToken) return 'signInRequired';
+    if (!isOnline) return 'offline';
+    if (sync.isError || sync.errorUpdatedAt > sync.dataUpdatedAt) return 'failed';
+    if (sync.isFetching || sync.isPending) return 'syncing';
+    return hasRejectedWrites ? 'rejected' : 'synced';
+  }
+
+  return { status: getStatus(), isSyncing: sync.isFetching };
 }

@@ -22,15 +22,14 @@ export function SyncGroup({ onPressSync, onPressPlaces }: SyncGroupProps) {
   const { t, formatUpdateAge } = useFormatter();
   const { colors } = useTheme();
   const now = useNow();
-  const { status, icon, tone, title, waitingText } = useSyncSummary();
+  const { status, isSyncing, icon, tone, title, waitingText } = useSyncSummary();
   const placeCount = useRecordStore((state) => state.places.length);
   const syncedAtMs = useRecordStore((state) => state.syncedAtMs);
   const ageText = syncedAtMs === null ? undefined : formatUpdateAge(now.getTime() - syncedAtMs);
 
   function renderSyncControl() {
     if (status === 'signInRequired') return null;
-    if (status === 'syncing')
-      return <ActivityIndicator color={colors.primary} style={styles.spinner} />;
+    if (isSyncing) return <ActivityIndicator color={colors.primary} style={styles.spinner} />;
     return (
       <IconButton
         icon={RefreshCw}
@@ -53,7 +52,10 @@ export function SyncGroup({ onPressSync, onPressPlaces }: SyncGroupProps) {
       <ListRow
         icon={MapPin}
         title={t('account.places')}
-        value={t('account.placeCount', { used: placeCount, limit: PLACE_LIMITS.signedIn })}
+        value={t('account.placeCount', {
+          used: Math.min(placeCount, PLACE_LIMITS.signedIn),
+          limit: PLACE_LIMITS.signedIn,
+        })}
         onPress={onPressPlaces}
       />
     </ListGroup>

@@ -4,12 +4,13 @@ import { useEffect, useState } from 'react';
 export function useCountdown(endMs: number): number {
   const [nowMs, setNowMs] = useState(Date.now);
   const remainingSeconds = Math.max(0, Math.ceil((endMs - nowMs) / 1000));
+  const isRunning = remainingSeconds > 0;
 
   useEffect(() => {
-    if (nowMs >= endMs) return;
-    const timer = setTimeout(() => setNowMs(Date.now()), 1000);
-    return () => clearTimeout(timer);
-  }, [nowMs, endMs]);
+    if (!isRunning) return;
+    const timer = setInterval(() => setNowMs(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, [isRunning]);
 
   return remainingSeconds;
 }

@@ -25,10 +25,11 @@ const STATUS_STYLES: Record<SyncStatus, { icon: LucideIcon; tone: Tone }> = {
 /** The sync state as the person reads it. `waitingText` is null when no change is queued. */
 export function useSyncSummary() {
   const { t } = useTranslation();
-  const status = useSyncStatus();
+  const { status, isSyncing } = useSyncStatus();
   const count = useRecordStore((state) => countChangedRecords(state.queue));
   return {
     status,
+    isSyncing,
     ...STATUS_STYLES[status],
     title: t(`account.sync.status.${status}`),
     waitingText: count > 0 ? t('account.sync.waiting', { count }) : null,

@@ -8,6 +8,7 @@ import { Button } from '../../../components/ui/Button';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import type { Place } from '../../../domain/records/place';
 import { useIsSignedIn } from '../../../services/session/sessionStore';
+import { SyncBanner } from '../../account/components/SyncBanner';
 import { useSelectedPlace } from '../hooks/useSelection';
 import { useSelectionRoute } from '../hooks/useSelectionRoute';
 
@@ -39,6 +40,7 @@ export function SelectedPlaceGate({ title, children }: SelectedPlaceGateProps) {
   }
   return (
     <ScreenFrame isTab title={title}>
+      <SyncBanner />
       <EmptyState
         icon={MapPin}
         title={t('selection.empty.title')}

@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { useAutoSync } from '../../../services/sync/useAutoSync';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { ReminderEffects } from '../../reminders/components/ReminderEffects';
+import { WelcomeGate } from '../../welcome/components/WelcomeGate';
 
 /** Mounts once the stores are loaded, so app-wide hooks that read them belong here. */
 export function RootNavigator() {
@@ -20,9 +21,14 @@ export function RootNavigator() {
   return (
     <>
       <StatusBar style={isNight ? 'light' : 'dark'} />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      />
+      <WelcomeGate>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            contentStyle: { backgroundColor: colors.background },
+          }}
+        />
+      </WelcomeGate>
       <ReminderEffects />
     </>
   );

@@ -26,7 +26,7 @@ export const account = {
   },
   inbox: {
     title: 'Schau in dein Postfach',
-    message: 'Öffne den Link auf diesem Handy. Er funktioniert einmal und gilt 15 Minuten.',
+    message: 'Öffne den Link auf diesem Handy. Er funktioniert einmal und gilt 15\u00A0Minuten.',
     sentTo: 'Gesendet an',
     change: 'Andere Adresse verwenden',
     open: 'Mail-App öffnen',
@@ -43,11 +43,11 @@ export const account = {
   },
   verifyFailed: {
     title: 'Wir konnten deinen Link nicht prüfen',
-    message: 'Prüfe deine Verbindung und versuch es noch einmal. Der Link gilt 15 Minuten.',
+    message: 'Prüfe deine Verbindung und versuch es noch einmal. Der Link gilt 15\u00A0Minuten.',
   },
   expired: {
     title: 'Link abgelaufen, fordere einen neuen an',
-    message: 'Ein Anmeldelink funktioniert einmal und gilt 15 Minuten.',
+    message: 'Ein Anmeldelink funktioniert einmal und gilt 15\u00A0Minuten.',
     action: 'Neuen Link anfordern',
   },
   alreadySignedIn: {

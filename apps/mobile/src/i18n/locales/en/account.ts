@@ -24,7 +24,7 @@ export const account = {
   },
   inbox: {
     title: 'Check your inbox',
-    message: 'Open the link on this phone. It works once, for 15 minutes.',
+    message: 'Open the link on this phone. It works once, for 15\u00A0minutes.',
     sentTo: 'Sent to',
     change: 'Use another address',
     open: 'Open mail app',
@@ -41,11 +41,11 @@ export const account = {
   },
   verifyFailed: {
     title: 'We couldn’t check your link',
-    message: 'Check your connection and try again. The link lasts 15 minutes.',
+    message: 'Check your connection and try again. The link lasts 15\u00A0minutes.',
   },
   expired: {
     title: 'Link expired, request a new one',
-    message: 'A sign-in link works once, for 15 minutes.',
+    message: 'A sign-in link works once, for 15\u00A0minutes.',
     action: 'Request a new link',
   },
   alreadySignedIn: {

@@ -26,7 +26,7 @@ export const account = {
   },
   inbox: {
     title: 'Revisa tu correo',
-    message: 'Abre el enlace en este móvil. Funciona una vez, durante 15 minutos.',
+    message: 'Abre el enlace en este móvil. Funciona una vez, durante 15\u00A0minutos.',
     sentTo: 'Enviado a',
     change: 'Usar otra dirección',
     open: 'Abrir el correo',
@@ -43,11 +43,11 @@ export const account = {
   },
   verifyFailed: {
     title: 'No hemos podido comprobar el enlace',
-    message: 'Revisa tu conexión e inténtalo de nuevo. El enlace dura 15 minutos.',
+    message: 'Revisa tu conexión e inténtalo de nuevo. El enlace dura 15\u00A0minutos.',
   },
   expired: {
     title: 'El enlace ha caducado, pide uno nuevo',
-    message: 'Un enlace de acceso funciona una vez, durante 15 minutos.',
+    message: 'Un enlace de acceso funciona una vez, durante 15\u00A0minutos.',
     action: 'Pedir un enlace nuevo',
   },
   alreadySignedIn: {

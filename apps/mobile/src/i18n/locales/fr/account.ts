@@ -25,7 +25,7 @@ export const account = {
   },
   inbox: {
     title: 'Consultez vos e-mails',
-    message: 'Ouvrez le lien sur ce téléphone. Il fonctionne une fois, pendant 15 minutes.',
+    message: 'Ouvrez le lien sur ce téléphone. Il fonctionne une fois, pendant 15\u00A0minutes.',
     sentTo: 'Envoyé à',
     change: 'Utiliser une autre adresse',
     open: 'Ouvrir la messagerie',
@@ -42,11 +42,11 @@ export const account = {
   },
   verifyFailed: {
     title: 'Impossible de vérifier votre lien',
-    message: 'Vérifiez votre connexion et réessayez. Le lien est valable 15 minutes.',
+    message: 'Vérifiez votre connexion et réessayez. Le lien est valable 15\u00A0minutes.',
   },
   expired: {
     title: 'Lien expiré, demandez-en un nouveau',
-    message: 'Un lien de connexion fonctionne une fois, pendant 15 minutes.',
+    message: 'Un lien de connexion fonctionne une fois, pendant 15\u00A0minutes.',
     action: 'Demander un nouveau lien',
   },
   alreadySignedIn: {

@@ -26,7 +26,7 @@ export const account = {
   },
   inbox: {
     title: 'Vê a tua caixa de entrada',
-    message: 'Abre a ligação neste telemóvel. Funciona uma vez, durante 15 minutos.',
+    message: 'Abre a ligação neste telemóvel. Funciona uma vez, durante 15\u00A0minutos.',
     sentTo: 'Enviada para',
     change: 'Usar outro endereço',
     open: 'Abrir o e-mail',
@@ -43,11 +43,11 @@ export const account = {
   },
   verifyFailed: {
     title: 'Não conseguimos verificar a ligação',
-    message: 'Verifica a tua rede e tenta de novo. A ligação dura 15 minutos.',
+    message: 'Verifica a tua rede e tenta de novo. A ligação dura 15\u00A0minutos.',
   },
   expired: {
     title: 'A ligação expirou, pede uma nova',
-    message: 'Uma ligação de acesso funciona uma vez, durante 15 minutos.',
+    message: 'Uma ligação de acesso funciona uma vez, durante 15\u00A0minutos.',
     action: 'Pedir nova ligação',
   },
   alreadySignedIn: {
