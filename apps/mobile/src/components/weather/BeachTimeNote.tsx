@@ -1,6 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe';
 
-import { getZoneOffsetMin } from '../../domain/time/zoneOffset';
+import { isDeviceTime } from '../../domain/time/zoneOffset';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useNow } from '../../services/device/clockStore';
 import { Banner } from '../ui/Banner';
@@ -9,7 +9,7 @@ import { Banner } from '../ui/Banner';
 export function BeachTimeNote({ timezone }: { timezone: string }) {
   const { t, formatTime } = useFormatter(timezone);
   const now = useNow();
-  if (getZoneOffsetMin(now, timezone) + now.getTimezoneOffset() === 0) return null;
+  if (isDeviceTime(timezone, now)) return null;
   return (
     <Banner
       icon={Globe}

@@ -1,0 +1,1 @@
+export { RenamePlaceScreen as default } from '../src/features/places/screen/RenamePlaceScreen';

@@ -1,0 +1,95 @@
+import { useRouter } from 'expo-router';
+import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
+import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+
+import { PickerField } from '../../../components/PickerField';
+import { Button } from '../../../components/ui/Button';
+import { Columns } from '../../../components/ui/Columns';
+import { ListGroup } from '../../../components/ui/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow';
+import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { useScreenLayout } from '../../../components/ui/useScreenLayout';
+import type { Place } from '../../../domain/records/place';
+import type { Trip } from '../../../domain/records/trip';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useTripForm } from '../hooks/useTripForm';
+import { getTripPhase } from '../model/tripSchedule';
+import { formatTripTiming } from '../model/tripText';
+import { DateField } from './DateField';
+import { TripHeading } from './TripHeading';
+import { TripSceneCard } from './TripSceneCard';
+
+export function TripForm({ trip, defaultPlace }: { trip: Trip | undefined; defaultPlace: Place }) {
+  const router = useRouter();
+  const format = useFormatter();
+  const { t } = format;
+  const { isWide } = useScreenLayout();
+  const form = useTripForm(trip, defaultPlace);
+  const { place, dates, today, error } = form;
+  // While the dates are invalid, the card previews the first day alone.
+  const previewDates = error ? { ...dates, endDate: dates.startDate } : dates;
+  const isPast = getTripPhase(previewDates, today) === 'past';
+
+  return (
+    <ScreenFrame
+      hasColumns={isWide}
+      title={t(trip ? 'trips.form.editTitle' : 'trips.form.newTitle')}
+      footer={<Button label={t('trips.form.save')} onPress={form.submitForm} />}
+      onPressBack={form.goBack}
+    >
+      <TripSceneCard
+        label={isPast ? t('trips.form.datesPassed') : formatTripTiming(previewDates, today, format)}
+      >
+        <TripHeading placeName={place.name} trip={previewDates} today={today} />
+      </TripSceneCard>
+      <Columns
+        start={
+          <ListGroup title={t('trips.form.where')}>
+            <PickerField
+              icon={MapPin}
+              title={t('trips.form.place')}
+              choices={form.places.map(({ id, name }) => ({ value: id, label: name }))}
+              value={place.id}
+              onChange={form.setPlaceId}
+            />
+            {!trip && (
+              <ListRow
+                icon={Plus}
+                title={t('selection.switcher.add')}
+                onPress={() => router.replace('/setup')}
+              />
+            )}
+          </ListGroup>
+        }
+        end={
+          <ListGroup title={t('trips.form.when')}>
+            <DateField
+              icon={CalendarArrowUp}
+              title={t('trips.form.startDate')}
+              value={dates.startDate}
+              onChange={form.setStartDate}
+            />
+            <DateField
+              icon={CalendarArrowDown}
+              title={t('trips.form.endDate')}
+              value={dates.endDate}
+              error={error}
+              onChange={form.setEndDate}
+            />
+          </ListGroup>
+        }
+      />
+      {trip && (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t('trips.delete.action')}
+          onPress={() => void form.requestDeletion(trip.id)}
+        />
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,58 @@
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { useScreenLayout } from '../../../components/ui/useScreenLayout';
+import { DataFooter } from '../../../components/weather/DataFooter';
+import type { Place } from '../../../domain/records/place';
+import { spacing } from '../../../theme/tokens';
+import { LocalTimesNote } from '../../places/components/LocalTimesNote';
+import { useGridLayout } from '../hooks/useGridLayout';
+import { useWeekOverview } from '../hooks/useWeekOverview';
+import { StatusLegend } from './StatusLegend';
+import { WeekColumnHeader } from './WeekColumnHeader';
+import { WeekRow } from './WeekRow';
+import { WeekSummary } from './WeekSummary';
+
+export function WeekGrid({ places }: { places: Place[] }) {
+  const { insets } = useScreenLayout();
+  const { sidePadding } = useGridLayout();
+  const week = useWeekOverview(places);
+  const bestPlan = week.isLoading ? undefined : week.bestOuting?.plan;
+  const blockStyle = [styles.block, { paddingHorizontal: sidePadding }];
+
+  return (
+    <SectionList
+      stickySectionHeadersEnabled
+      sections={week.sections}
+      keyExtractor={({ place }) => place.id}
+      initialNumToRender={8}
+      windowSize={5}
+      renderSectionHeader={({ section }) => (
+        <WeekColumnHeader today={section.today} hasTitle={week.sections.length > 1} />
+      )}
+      renderItem={({ item }) => (
+        <WeekRow
+          {...item}
+          now={week.now}
+          bestDate={bestPlan?.placeId === item.place.id ? bestPlan.date : null}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={blockStyle}>
+          <WeekSummary week={week} />
+          <LocalTimesNote places={places} />
+        </View>
+      }
+      ListFooterComponent={
+        <View style={blockStyle}>
+          <StatusLegend />
+          <DataFooter attributions={week.attributions} isSimulated={week.isSimulated} />
+        </View>
+      }
+      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: spacing.md, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,38 @@
+export const sharing = {
+  share: {
+    button: 'Partilhar este plano',
+    message: 'O meu plano de praia: {{name}}, {{date}}',
+    error: {
+      offline: 'Precisas de ligação à internet para criar o link.',
+      rateLimited: 'Já partilhaste muitos planos. Tenta de novo daqui a uma hora.',
+      failed: 'Não foi possível partilhar o plano.',
+    },
+  },
+  title: 'Plano partilhado',
+  subtitle: 'Plano partilhado · {{date}}',
+  datePassed: 'O dia partilhado já passou. Estes são os próximos dias, com a mesma rotina.',
+  routine: 'A rotina deste plano',
+  limits: 'Limites pessoais',
+  travelNote: 'A hora de saída conta com {{duration}} de viagem. Indica o teu tempo ao guardar.',
+  save: 'Guardar como meu local',
+  openApp: 'Planear o meu dia de praia',
+  problem: {
+    expired: {
+      title: 'O link deste plano expirou',
+      message: 'Os links duram 30 dias. Pede a quem o enviou que volte a partilhar o plano.',
+    },
+    unknown: {
+      title: 'Não encontramos este plano',
+      message:
+        'O link pode estar incompleto ou o plano foi eliminado. Pede um novo a quem o enviou.',
+    },
+    offline: {
+      title: 'Estás sem ligação',
+      message: 'O plano abre assim que voltares a ter ligação.',
+    },
+    unavailable: {
+      title: 'O plano não carregou',
+      message: 'O Sandglass não está a responder. Tenta de novo daqui a pouco.',
+    },
+  },
+};
