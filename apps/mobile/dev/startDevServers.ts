@@ -31,7 +31,11 @@ const { result } = concurrently(
       command: 'npm run --silent start',
       // Metro keeps the terminal, for its QR code and keyboard commands.
       raw: true,
-      env: { EXPO_PUBLIC_API_URL: lanApiUrl },
+      env: {
+        EXPO_PUBLIC_API_URL: lanApiUrl,
+        EXPO_PUBLIC_OPERATOR_NAME: 'Example Ltd',
+        EXPO_PUBLIC_CONTACT_EMAIL: 'support@example.com',
+      },
     },
   ],
   { killOthersOn: ['failure', 'success'] },

@@ -6,28 +6,10 @@ import { isTidal } from '../../../domain/tide/tidePreference';
 import { getTideHeight } from '../../../domain/tide/tideState';
 import type { LocalDate } from '../../../domain/time/calendar';
 import { getDayBounds } from '../../../domain/time/zonedTime';
+import { EMPTY_FORECAST } from '../../../services/forecast/emptyForecast';
 import { useForecast } from '../../../services/forecast/useForecast';
 import { useTides } from '../../../services/forecast/useTides';
 import { useRecordStore } from '../../../services/storage/recordStore';
-
-/** Stands for a forecast that has not arrived, so that daylight can still be shown. */
-const EMPTY_FORECAST: Forecast = {
-  timezone: 'UTC',
-  hours: [],
-  tidePoints: [],
-  tideSource: {
-    kind: 'unavailable',
-    confidence: 'unknown',
-    stationName: null,
-    locality: null,
-    distanceKm: null,
-    datum: null,
-    stationsDisagree: false,
-  },
-  attributions: [],
-  simulated: false,
-  refreshFailed: false,
-};
 
 function lacksTides({ tidePoints, tideSource }: Forecast, place: Place, date: LocalDate): boolean {
   const { endMs } = getDayBounds(date, place.timezone);
