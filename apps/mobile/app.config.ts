@@ -2,12 +2,15 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 
-const { EXPO_PUBLIC_API_URL, APP_IDENTIFIER = 'com.example.sandglass' } = process.env;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const appIdentifier = process.env.APP_IDENTIFIER ?? 'com.example.sandglass';
 
 /** Without these, a store build would install and then fail to start or to draw its maps. */
 const RELEASE_VARIABLES = [
   'APP_IDENTIFIER',
   'EXPO_PUBLIC_API_URL',
+  'EXPO_PUBLIC_CONTACT_EMAIL',
+  'EXPO_PUBLIC_OPERATOR_NAME',
   'GOOGLE_MAPS_ANDROID_API_KEY',
   'GOOGLE_MAPS_IOS_API_KEY',
 ];
@@ -29,9 +32,7 @@ const LOCATION_PURPOSES = {
 };
 
 // The API's host serves the link pages. The systems verify links for https hosts only.
-const linkHosts = EXPO_PUBLIC_API_URL?.startsWith('https://')
-  ? [new URL(EXPO_PUBLIC_API_URL).hostname]
-  : [];
+const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
 
 const config: ExpoConfig = {
   name: 'Sandglass',
@@ -51,7 +52,7 @@ const config: ExpoConfig = {
     ]),
   ),
   ios: {
-    bundleIdentifier: APP_IDENTIFIER,
+    bundleIdentifier: appIdentifier,
     supportsTablet: true,
     icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
@@ -60,7 +61,7 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
   },
   android: {
-    package: APP_IDENTIFIER,
+    package: appIdentifier,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-foreground.png',
       backgroundImage: './assets/adaptive-background.png',

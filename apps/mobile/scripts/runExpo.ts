@@ -4,6 +4,8 @@ import { execFileSync } from 'node:child_process';
 export const CHECK_ENVIRONMENT = {
   APP_IDENTIFIER: 'com.example.check',
   EXPO_PUBLIC_API_URL: 'https://api.example.com',
+  EXPO_PUBLIC_CONTACT_EMAIL: 'support@example.com',
+  EXPO_PUBLIC_OPERATOR_NAME: 'Example Ltd',
   GOOGLE_MAPS_ANDROID_API_KEY: 'android-map-key',
   GOOGLE_MAPS_IOS_API_KEY: 'ios-map-key',
 };

@@ -61,3 +61,8 @@ export function isValidTimezone(timezone: string): boolean {
     return false;
   }
 }
+
+/** True when the phone's clock agrees with `timezone` at `now`. */
+export function isDeviceTime(timezone: string, now: Date): boolean {
+  return getZoneOffsetMin(now, timezone) + now.getTimezoneOffset() === 0;
+}

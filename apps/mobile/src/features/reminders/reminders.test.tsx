@@ -73,6 +73,16 @@ describe('the bell', () => {
     expect(listFireTimes(scheduler)).toEqual([`${TEST_TOMORROW} 08:15`]);
   });
 
+  it('points to the exact-alarm page after the first permission', async () => {
+    const openExactAlarmSettings = jest.fn(() => Promise.resolve());
+    await renderPlan({}, (scheduler) =>
+      Object.assign(scheduler, { permission: 'undetermined', openExactAlarmSettings }),
+    );
+    await pressBell();
+    await pressControl('Open');
+    expect(openExactAlarmSettings).toHaveBeenCalled();
+  });
+
   it('is hidden on an unsupported device', async () => {
     await renderPlan({}, setPermission('unsupported'));
     expect(queryBell()).toBeNull();

@@ -4,11 +4,12 @@ import type { WindowPlan } from '../../domain/plan/types';
 import type { Place } from '../../domain/records/place';
 import { DEFAULT_ROUTINE } from '../../domain/records/routine';
 import { MINUTE_MS, toEpochMs } from '../../domain/time/instant';
+import { isDeviceTime } from '../../domain/time/zoneOffset';
 import { getFormatter } from '../../i18n/useFormatter';
 import type { ReminderContent, ReminderTarget } from '../../platform/reminderScheduler';
 import type { Services } from '../createServices';
 import { createForecastQuery } from '../forecast/forecastQuery';
-import { getCacheFileName, readCachedResponse } from '../forecast/responseCache';
+import { getCacheFile, readCachedResponse } from '../forecast/responseCache';
 import { useRecordStore } from '../storage/recordStore';
 import type { ActiveReminder } from './activeReminders';
 
@@ -32,12 +33,14 @@ function getFireTime(leaveAt: string, leadMin: number, now: Date): Date {
 function createContent(place: Place, plan: WindowPlan): ReminderContent {
   const { t, formatTime, formatTimeRange } = getFormatter(place.timezone);
   const timeRange = formatTimeRange(plan.windowStart, plan.windowEnd);
+  const body = t(`reminders.notification.${plan.status === 'ok' ? 'body' : 'partialBody'}`, {
+    timeRange,
+  });
+  const needsZoneNote = !isDeviceTime(place.timezone, new Date(plan.leaveAt));
   return {
     date: plan.date,
     title: t('reminders.notification.title', { time: formatTime(plan.leaveAt), place: place.name }),
-    body: t(`reminders.notification.${plan.status === 'ok' ? 'body' : 'partialBody'}`, {
-      timeRange,
-    }),
+    body: needsZoneNote ? `${body}\n${t('reminders.notification.beachTime')}` : body,
   };
 }
 
@@ -45,8 +48,8 @@ function createContent(place: Place, plan: WindowPlan): ReminderContent {
 function readNewestForecast(services: Services, place: Place): Forecast | undefined {
   const { queryClient, adapters } = services;
   const query = queryClient.getQueryState(createForecastQuery(services, place).queryKey);
-  const fileName = getCacheFileName(place, 'forecast');
-  const file = readCachedResponse<Forecast>(adapters.fileCache, fileName);
+  const cacheFile = getCacheFile(place, 'forecast');
+  const file = readCachedResponse<Forecast>(adapters.fileCache, cacheFile);
   return file && file.fetchedAtMs > (query?.dataUpdatedAt ?? 0) ? file.data : query?.data;
 }
 

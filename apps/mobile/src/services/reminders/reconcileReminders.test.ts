@@ -14,7 +14,7 @@ import type { Forecast } from '../../domain/forecast/types';
 import type { Reminder } from '../../domain/records/reminder';
 import { createServices } from '../createServices';
 import { useDeviceStore } from '../device/deviceStore';
-import { getCacheFileName, writeCachedResponse } from '../forecast/responseCache';
+import { getCacheFile, writeCachedResponse } from '../forecast/responseCache';
 import { useRecordStore } from '../storage/recordStore';
 import { updateSettings } from '../storage/settingsStore';
 import { reconcileReminders } from './reconcileReminders';
@@ -22,8 +22,13 @@ import { useNotificationStore, useSchedulerStore } from './reminderStores';
 
 const OTHER_PLACE_ID = '00000000-0000-4000-8000-000000000002';
 
+function setDeviceOffset(offsetMin: number) {
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-offsetMin);
+}
+
 function setUpReminder(reminder: Partial<Reminder> = {}, now = TEST_NOW) {
   jest.useFakeTimers({ now });
+  setDeviceOffset(60);
   updateSettings({ language: 'en' });
   useDeviceStore.setState({ uses24HourClock: true });
   useNotificationStore.setState({ notifications: [] });
@@ -35,7 +40,7 @@ function setUpReminder(reminder: Partial<Reminder> = {}, now = TEST_NOW) {
   const adapters = createTestAdapters();
   const services = createServices(adapters);
   const saveForecast = (forecast: Forecast) =>
-    writeCachedResponse(adapters.fileCache, getCacheFileName(buildPlace(), 'forecast'), forecast);
+    writeCachedResponse(adapters.fileCache, getCacheFile(buildPlace(), 'forecast'), forecast);
   saveForecast(buildWindowForecast());
 
   /** Reconciles, after caching `forecast` if given, and resolves to the pending fire times. */
@@ -117,6 +122,13 @@ describe('scheduling', () => {
     const { reconcile, scheduler } = setUpReminder();
     await reconcile(buildWindowForecast(13));
     expect(scheduler.listPending()[0]?.body).toContain('shorter than your usual stay');
+  });
+
+  it('labels the times as local to the beach when the phone is in another zone', async () => {
+    const { reconcile, scheduler } = setUpReminder();
+    setDeviceOffset(120);
+    await reconcile();
+    expect(scheduler.listPending()[0]?.body).toContain('Times are local to the beach.');
   });
 
   it('follows the 12-hour clock of the device', async () => {

@@ -1,4 +1,4 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/ui/Card';
@@ -37,8 +37,8 @@ export function ReminderCard({ place, date }: ReminderProps) {
           </Text>
         </Touchable>
         <IconButton
-          icon={BellOff}
-          variant="tonal"
+          icon={BellRing}
+          variant="filled"
           label={t('reminders.list.turnOff', { place: place.name })}
           onPress={disableReminder}
         />

@@ -5,6 +5,7 @@ export const reminders = {
     body: 'Am Strand: {{timeRange}}.',
     partialBody: 'Am Strand: {{timeRange}}, kürzer als sonst.',
     channel: 'Erinnerungen ans Losgehen',
+    beachTime: 'Es gilt die Ortszeit des Strandes.',
   },
   status: {
     scheduled: 'Erinnerung um {{time}}',
@@ -57,6 +58,7 @@ export const reminders = {
   exactAlarm: {
     title: 'Pünktlich klingeln',
     subtitle: 'Erlaube „Wecker und Erinnerungen“, sonst kann Android sie verspätet zustellen.',
+    hint: 'Erlaube „Wecker und Erinnerungen“, damit sie pünktlich klingelt',
   },
   list: {
     title: 'Deine Erinnerungen',

@@ -5,6 +5,7 @@ export const reminders = {
     body: 'On the sand {{timeRange}}.',
     partialBody: 'On the sand {{timeRange}}, shorter than your usual stay.',
     channel: 'Leave reminders',
+    beachTime: 'Times are local to the beach.',
   },
   status: {
     scheduled: 'Reminder at {{time}}',
@@ -55,6 +56,7 @@ export const reminders = {
   exactAlarm: {
     title: 'Ring on the minute',
     subtitle: 'Allow “Alarms & reminders”, or Android may deliver reminders late.',
+    hint: 'Allow “Alarms & reminders” so that it rings on time',
   },
   list: {
     title: 'Your reminders',

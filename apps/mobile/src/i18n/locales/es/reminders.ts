@@ -5,6 +5,7 @@ export const reminders = {
     body: 'En la arena: {{timeRange}}.',
     partialBody: 'En la arena: {{timeRange}}, menos tiempo del habitual.',
     channel: 'Avisos de salida',
+    beachTime: 'Las horas son las de la playa.',
   },
   status: {
     scheduled: 'Aviso a las {{time}}',
@@ -57,6 +58,7 @@ export const reminders = {
   exactAlarm: {
     title: 'Sonar a la hora exacta',
     subtitle: 'Permite «Alarmas y recordatorios» o Android podría retrasar los avisos.',
+    hint: 'Permite «Alarmas y recordatorios» para que suene puntual',
   },
   list: {
     title: 'Tus avisos',

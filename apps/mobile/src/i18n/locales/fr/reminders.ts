@@ -5,6 +5,7 @@ export const reminders = {
     body: 'Sur le sable\u00A0: {{timeRange}}.',
     partialBody: 'Sur le sable\u00A0: {{timeRange}}, moins longtemps que d’habitude.',
     channel: 'Rappels de départ',
+    beachTime: 'Les heures sont celles de la plage.',
   },
   status: {
     scheduled: 'Rappel à {{time}}',
@@ -57,6 +58,7 @@ export const reminders = {
     title: 'Sonner à l’heure exacte',
     subtitle:
       'Autorisez «\u00A0Alarmes et rappels\u00A0», sinon Android peut retarder les rappels.',
+    hint: 'Autorisez «\u00A0Alarmes et rappels\u00A0» pour qu’il sonne à l’heure',
   },
   list: {
     title: 'Vos rappels',

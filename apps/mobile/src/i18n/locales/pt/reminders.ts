@@ -5,6 +5,7 @@ export const reminders = {
     body: 'Na areia: {{timeRange}}.',
     partialBody: 'Na areia: {{timeRange}}, menos tempo do que o habitual.',
     channel: 'Lembretes de saída',
+    beachTime: 'As horas são as da praia.',
   },
   status: {
     scheduled: 'Lembrete às {{time}}',
@@ -55,6 +56,7 @@ export const reminders = {
   exactAlarm: {
     title: 'Tocar à hora certa',
     subtitle: 'Permite «Alarmes e lembretes», ou o Android pode atrasar os lembretes.',
+    hint: 'Permite «Alarmes e lembretes» para tocar a horas',
   },
   list: {
     title: 'Os teus lembretes',
