@@ -15,6 +15,7 @@ export function useScreenLayout() {
     width,
     height,
     insets,
+    isNarrow: width < 360,
     isWide: width >= size.wideLayout,
     /** True for a phone in landscape. */
     isShort,

@@ -11,6 +11,7 @@ import { spacing } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useScreenLayout } from '../ui/useScreenLayout';
 import { factorIcons } from './factorIcons';
 
 interface Tile {
@@ -75,17 +76,21 @@ function listTiles(conditions: Conditions, format: Formatter): Tile[] {
 export function ConditionTiles({ conditions }: { conditions: Conditions }) {
   const format = useFormatter();
   const { t } = format;
+  const { isNarrow, hasLargeText } = useScreenLayout();
   return (
     <View style={styles.grid}>
       {listTiles(conditions, format).map(({ measure, icon, value, note }) => (
-        <Card key={measure} accessible style={styles.tile}>
+        <Card key={measure} accessible style={[styles.tile, hasLargeText && styles.fullWidthTile]}>
           <View style={styles.label}>
             <Icon icon={icon} color="textSecondary" size={16} />
             <Text variant="label" color="textSecondary">
               {t(`weather.measure.${measure}`)}
             </Text>
           </View>
-          <Text variant={value ? 'heading' : 'cardTitle'} color={value ? 'text' : 'textSecondary'}>
+          <Text
+            variant={value && !isNarrow ? 'heading' : 'cardTitle'}
+            color={value ? 'text' : 'textSecondary'}
+          >
             {value ?? t('common.unavailable')}
           </Text>
           {(!!note || !value) && (
@@ -102,5 +107,6 @@ export function ConditionTiles({ conditions }: { conditions: Conditions }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: { flexGrow: 1, flexBasis: '40%', gap: 2 },
+  fullWidthTile: { flexBasis: '100%' },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: 2 },
 });

@@ -18,7 +18,7 @@ export function ConfidenceRow({ input, level }: { input: HomeInput; level: Confi
         <ListRow
           icon={Info}
           title={t('forecast.source.button')}
-          value={t(`weather.confidence.${level}`)}
+          value={level === 'unknown' ? undefined : t(`weather.confidence.${level}`)}
           onPress={() => setIsSheetOpen(true)}
         />
       </ListGroup>

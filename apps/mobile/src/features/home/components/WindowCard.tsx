@@ -7,6 +7,7 @@ import { Banner } from '../../../components/ui/Banner';
 import { Card } from '../../../components/ui/Card';
 import { Chip } from '../../../components/ui/Chip';
 import { Text } from '../../../components/ui/Text';
+import { useScreenLayout } from '../../../components/ui/useScreenLayout';
 import { planStatusStyles } from '../../../components/weather/planStatusStyles';
 import type { PlanDetails } from '../../../domain/plan/outingDetails';
 import type { PlanInput, WindowPlan } from '../../../domain/plan/types';
@@ -31,6 +32,7 @@ export function WindowCard({ input, plan, details, actions, children }: WindowCa
   const { place, routine, now } = input;
   const format = useFormatter(place.timezone);
   const { t, formatTime, formatDuration } = format;
+  const { isNarrow } = useScreenLayout();
   const { digits, period } = format.splitTime(plan.leaveAt);
   const leaveLabel = t(`home.plan.${plan.leavesOnPreviousDate ? 'leaveDayBefore' : 'leaveAt'}`);
   const [endReason] = details.endReasons;
@@ -65,7 +67,7 @@ export function WindowCard({ input, plan, details, actions, children }: WindowCa
               {leaveLabel}
             </Text>
             <View style={styles.time}>
-              <Text variant="display">{digits}</Text>
+              <Text variant={isNarrow ? 'figure' : 'display'}>{digits}</Text>
               {!!period && <Text variant="heading">{period}</Text>}
             </View>
           </View>
@@ -105,6 +107,6 @@ const styles = StyleSheet.create({
   },
   leaveRow: { alignItems: 'flex-end' },
   time: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  actions: { flexDirection: 'row', gap: spacing.sm, paddingBottom: 11 },
+  actions: { flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.sm },
   reason: { paddingTop: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { Forecast } from '../../../domain/forecast/types';
+import type { Forecast, Tides } from '../../../domain/forecast/types';
 import type { Place } from '../../../domain/records/place';
 import { isTidal } from '../../../domain/tide/tidePreference';
 import { getTideHeight } from '../../../domain/tide/tideState';
@@ -14,6 +14,21 @@ import { useRecordStore } from '../../../services/storage/recordStore';
 function lacksTides({ tidePoints, tideSource }: Forecast, place: Place, date: LocalDate): boolean {
   const { endMs } = getDayBounds(date, place.timezone);
   return isTidal(tideSource) && getTideHeight(tidePoints, endMs) === null;
+}
+
+function replaceTides(
+  forecast: Forecast,
+  { tidePoints, tideSource, attributions }: Tides,
+): Forecast {
+  const addedAttributions = attributions.filter(
+    ({ text }) => !forecast.attributions.some((attribution) => attribution.text === text),
+  );
+  return {
+    ...forecast,
+    tidePoints,
+    tideSource,
+    attributions: [...forecast.attributions, ...addedAttributions],
+  };
 }
 
 /** The place's forecast, and `dayForecast`, which adds the tides of a date that it lacks. */
@@ -31,7 +46,7 @@ export function useDayForecast(place: Place, date: LocalDate) {
   const tides = useTides(place, trip ?? { startDate: date, endDate: date }, needsTides);
 
   const dayForecast = useMemo(
-    () => (needsTides && tides.data ? { ...forecast, ...tides.data } : forecast),
+    () => (needsTides && tides.data ? replaceTides(forecast, tides.data) : forecast),
     [forecast, needsTides, tides.data],
   );
   const areTidesLoading = needsTides && !tides.data && !tides.problem;
