@@ -23,7 +23,8 @@ const LAYOUT_DELAY_MS = 500;
 /** Scales each text once. As on the phone, large styles and tab labels grow less. */
 function scaleTexts(fontScale: number) {
   const texts = document.querySelectorAll<HTMLElement>(':is([dir=auto], input):not([data-scaled])');
-  const measurements = [...texts].map((text) => {
+  const scalableTexts = [...texts].filter((text) => !text.closest('[data-testid=illustration]'));
+  const measurements = scalableTexts.map((text) => {
     const { fontSize, lineHeight } = getComputedStyle(text);
     return { text, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
   });

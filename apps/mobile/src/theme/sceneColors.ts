@@ -70,5 +70,10 @@ export const illustrationColors = {
   canvas: '#FFFFFF',
   wood: '#7A5A3A',
   groundShadow: '#0C253026',
+  teal: '#0B7A75',
+  rock: '#5C7F8C',
+  glass: '#FFFFFF8C',
+  goldenSand: '#F5B043',
+  packedSand: '#E3B873',
   lightning: '#FFC94D',
 };

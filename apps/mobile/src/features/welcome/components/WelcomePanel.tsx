@@ -1,0 +1,60 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../components/ui/Text';
+import { spacing } from '../../../theme/tokens';
+import { useWelcomeLayout } from '../hooks/useWelcomeLayout';
+import type { PanelId } from '../model/panels';
+import { LeaveTimeIllustration } from './illustrations/LeaveTimeIllustration';
+import { ReminderIllustration } from './illustrations/ReminderIllustration';
+import { RoutineIllustration } from './illustrations/RoutineIllustration';
+import { TimelineIllustration } from './illustrations/TimelineIllustration';
+
+const ILLUSTRATIONS = {
+  leaveTime: LeaveTimeIllustration,
+  routine: RoutineIllustration,
+  timeline: TimelineIllustration,
+  reminder: ReminderIllustration,
+};
+
+export function WelcomePanel({ panelId, isActive }: { panelId: PanelId; isActive: boolean }) {
+  const { t } = useTranslation();
+  const { isLandscape, illustration, column, topBarBottom, controlsHeight } = useWelcomeLayout();
+  const Illustration = ILLUSTRATIONS[panelId];
+  const title = t(`welcome.${panelId}.title`);
+
+  // The screen reader's focus stays on the Next button while the panel changes.
+  useEffect(() => {
+    if (isActive) AccessibilityInfo.announceForAccessibility(title);
+  }, [isActive, title]);
+
+  return (
+    <View aria-hidden={!isActive} style={styles.panel}>
+      <Illustration layout={illustration} isActive={isActive} />
+      <ScrollView
+        style={[
+          styles.scrollView,
+          column,
+          { top: isLandscape ? topBarBottom : illustration.height, bottom: controlsHeight },
+        ]}
+        contentContainerStyle={styles.texts}
+      >
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+        <Text color="textSecondary" style={styles.message}>
+          {t(`welcome.${panelId}.message`)}
+        </Text>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  scrollView: { position: 'absolute' },
+  texts: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  title: { fontSize: 30, lineHeight: 36 },
+  message: { fontSize: 16, lineHeight: 23 },
+});
