@@ -20,7 +20,7 @@ type Bounds = [west: number, south: number, east: number, north: number];
 const TILE_SIZE = 256;
 /** The least population of a town that is labelled at zoom 0; each level divides it by 2.4. */
 const WORLD_LABEL_POPULATION = 300_000_000;
-const LABEL_MARGIN_TILES = 0.3;
+const LABEL_REACH_TILES = 0.45;
 
 function getRingBounds(ring: Position[]): Bounds {
   return ring.reduce<Bounds>(
@@ -73,6 +73,21 @@ function formatPixel([lon = 0, lat = 0]: Position, { zoom, x, y }: TileAddress):
   return [column - x, row - y].map((value) => (value * TILE_SIZE).toFixed(1)).join(' ');
 }
 
+/** The towns near the tile that have no larger town within a label's reach. */
+function listLabelledTowns(towns: City[], tile: TileAddress): City[] {
+  const bounds = getTileBounds(tile, 1);
+  const minPopulation = WORLD_LABEL_POPULATION / 2.4 ** tile.zoom;
+  const candidates = towns
+    .filter(({ population }) => population >= minPopulation)
+    .filter(({ loc }) => intersectsBounds(getRingBounds([loc.coordinates]), bounds));
+  const reachDeg = (LABEL_REACH_TILES * 360) / 2 ** tile.zoom;
+  const isCovering = (other: City, town: City) =>
+    other.population > town.population &&
+    Math.abs(other.loc.coordinates[0] - town.loc.coordinates[0]) < reachDeg &&
+    Math.abs(other.loc.coordinates[1] - town.loc.coordinates[1]) < reachDeg / 3;
+  return candidates.filter((town) => !candidates.some((other) => isCovering(other, town)));
+}
+
 /** A Web Mercator tile, in SVG, of the land and its town names on a transparent sea. */
 export function renderMapTile(tile: TileAddress, colors: TileColors): string {
   mapData ??= loadMapData();
@@ -80,18 +95,14 @@ export function renderMapTile(tile: TileAddress, colors: TileColors): string {
   const rings = mapData.rings.filter(({ bounds }) => intersectsBounds(bounds, landBounds));
   const land: Polygon = { type: 'Polygon', coordinates: rings.map(({ ring }) => ring) };
   const path = (bboxClip(land, landBounds).geometry as Polygon).coordinates
-    .map((ring) => [...new Set(ring.map((position) => formatPixel(position, tile)))])
+    .map((ring) => ring.map((position) => formatPixel(position, tile)))
+    .map((pixels) => pixels.filter((pixel, index) => pixel !== pixels[index - 1]))
     .map((pixels) => `M${pixels.join(' ')}Z`);
 
-  const labelBounds = getTileBounds(tile, LABEL_MARGIN_TILES);
-  const minPopulation = WORLD_LABEL_POPULATION / 2.4 ** tile.zoom;
-  const labels = mapData.towns
-    .filter(({ population }) => population >= minPopulation)
-    .filter(({ loc }) => intersectsBounds(getRingBounds([loc.coordinates]), labelBounds))
-    .map(
-      ({ name, loc }) =>
-        `<text transform="translate(${formatPixel(loc.coordinates, tile)})">${Handlebars.escapeExpression(name)}</text>`,
-    );
+  const labels = listLabelledTowns(mapData.towns, tile).map(
+    ({ name, loc }) =>
+      `<text transform="translate(${formatPixel(loc.coordinates, tile)})">${Handlebars.escapeExpression(name)}</text>`,
+  );
 
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${TILE_SIZE} ${TILE_SIZE}">
 <path d="${path.join('')}" fill="${colors.land}" fill-rule="evenodd"/>

@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../../theme/tokens';
 
-const LEAD_WIDTH = 120;
-const CELLS_WIDTH = 170;
+const LEAD_WIDTH = 126;
+const CELLS_WIDTH = 166;
 
 /**
  * The table's grid: a lead, then equal cells. On a narrow screen or with large text the cells wrap
@@ -14,7 +14,7 @@ export function HourColumns({ lead, children }: { lead: ReactNode; children: Rea
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <View style={[styles.group, { flexGrow: 1, flexBasis: LEAD_WIDTH * fontScale }]}>{lead}</View>
+      <View style={[styles.group, styles.lead, { flexBasis: LEAD_WIDTH * fontScale }]}>{lead}</View>
       <View style={[styles.group, styles.cells, { flexBasis: CELLS_WIDTH * fontScale }]}>
         {children}
       </View>
@@ -25,5 +25,6 @@ export function HourColumns({ lead, children }: { lead: ReactNode; children: Rea
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   group: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  lead: { flexGrow: 1, gap: 6 },
   cells: { flexGrow: 1, flexShrink: 1 },
 });

@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   time: { minWidth: 46 },
-  star: { width: 14 },
+  star: { width: 13 },
   badge: { flex: 1, alignItems: 'center', paddingVertical: 3, borderRadius: radius.pill },
   badgeText: { fontSize: 12 },
   checkMark: { padding: 2, borderRadius: radius.pill },

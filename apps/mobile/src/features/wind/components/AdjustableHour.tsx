@@ -28,7 +28,7 @@ export function AdjustableHour({ hours, hourIndex, format, ...props }: Adjustabl
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={format.t('wind.slider')}
       aria-valuemin={0}
       aria-valuemax={lastIndex}

@@ -51,6 +51,7 @@ export function WindMap({ place, remote, onPressPlace }: WindMapProps) {
         <WindArrows
           field={data.field}
           origin={beach}
+          insets={insets}
           viewport={viewport}
           region={region}
           hourIndex={hourIndex}

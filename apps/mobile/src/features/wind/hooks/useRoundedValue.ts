@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
  * only when the whole number changes.
  */
 export function useRoundedValue(sharedValue: SharedValue<number>, maxValue: number): number {
-  const [roundedValue, setRoundedValue] = useState(0);
+  const [roundedValue, setRoundedValue] = useState(() => Math.round(sharedValue.get()));
   useAnimatedReaction(
     () => Math.round(sharedValue.get()),
     (current, previous) => {

@@ -8,6 +8,7 @@ const MIN_ARROW_LENGTH = 13;
 const MAX_ARROW_LENGTH = 32;
 const ARROW_LENGTH_PER_KMH = 0.4;
 const OUTLINE_WIDTH = 3;
+const FADE_DISTANCE = 16;
 
 /** One unit long, and pointing south: the way that a wind from 0° blows. */
 const ARROW_PATH = Skia.Path.Polygon(
@@ -25,6 +26,9 @@ interface ArrowFrame {
   field: WindField;
   hourIndex: number;
   outlineColor: string;
+  /** Arrows fade out towards these screen edges, to keep the header and the map's logo clear. */
+  top: number;
+  bottom: number;
 }
 
 /** Draws an arrow, coloured and sized by speed, at each anchor that has wind data. */
@@ -37,13 +41,16 @@ export function drawWindArrows(canvas: SkCanvas, frame: ArrowFrame) {
   outline.setColor(Skia.Color(frame.outlineColor));
 
   for (const { x, y, position } of frame.anchors) {
-    const wind = sampleWind(frame.field, position, frame.hourIndex);
+    const opacity = Math.min(1, Math.min(y - frame.top, frame.bottom - y) / FADE_DISTANCE);
+    const wind = opacity > 0 && sampleWind(frame.field, position, frame.hourIndex);
     if (!wind) continue;
     const length = Math.min(
       MIN_ARROW_LENGTH + wind.windKmh * ARROW_LENGTH_PER_KMH,
       MAX_ARROW_LENGTH,
     );
     fill.setColor(Skia.Color(getWindColor(wind.windKmh)));
+    fill.setAlphaf(opacity);
+    outline.setAlphaf(opacity);
     outline.setStrokeWidth(OUTLINE_WIDTH / length);
     canvas.save();
     canvas.translate(x, y);
