@@ -1,7 +1,4 @@
 import openApi from '../../api/openapi.json';
-import { MAX_QUERY_LENGTH } from '../src/features/setup/model/searchResults';
-import { MAX_BEACH_SOURCE_ID_LENGTH } from '../src/features/setup/model/setupParams';
-import { COMPASS_POINTS } from '../src/domain/units/compass';
 import { MAX_PLACE_NAME_LENGTH } from '../src/domain/records/place';
 import { DEFAULT_LEAD_MIN, LEAD_MIN_BOUNDS } from '../src/domain/records/reminder';
 import {
@@ -10,8 +7,12 @@ import {
   routineSchema,
   TIDE_PREFERENCES,
 } from '../src/domain/records/routine';
+import { COMPASS_POINTS } from '../src/domain/units/compass';
+import { MAX_QUERY_LENGTH } from '../src/features/setup/model/searchResults';
+import { MAX_BEACH_SOURCE_ID_LENGTH } from '../src/features/setup/model/setupParams';
+import { MAX_FEEDBACK_LENGTH } from '../src/features/support/model/feedback';
 
-const { Place, Reminder, Routine } = openApi.components.schemas;
+const { FeedbackInput, Place, Reminder, Routine } = openApi.components.schemas;
 
 describe('the app and the OpenAPI file', () => {
   it('have the same routine fields', () => {
@@ -58,6 +59,10 @@ describe('the app and the OpenAPI file', () => {
       name: { maxLength: MAX_PLACE_NAME_LENGTH },
       beachSourceId: { maxLength: MAX_BEACH_SOURCE_ID_LENGTH },
     });
+  });
+
+  it('have the same feedback length', () => {
+    expect(FeedbackInput.properties.text.maxLength).toBe(MAX_FEEDBACK_LENGTH);
   });
 
   it.each(['/beaches', '/towns'] as const)('have the same query length for %s', (path) => {

@@ -77,6 +77,7 @@ test('a dragged thumb stops at the other one, and can be dragged back', async ({
     await page.mouse.up();
   }
 
+  await expect(page.getByText(/good days? this week/)).toBeVisible();
   await dragMinimumTo(385);
   await expect(minimumInput).toHaveValue('32');
   await dragMinimumTo(5);

@@ -32,7 +32,6 @@ export function Slider({ stops, ...values }: SliderProps) {
   const { colors } = useTheme();
   const [trackWidth, setTrackWidth] = useState(0);
   const lastIndex = stops.length - 1;
-  const stopWidth = trackWidth / lastIndex;
   const lowerIndex = values.lower ? findNearestStopIndex(stops, values.lower.value) : null;
   const upperIndex = findNearestStopIndex(stops, values.upper.value);
 
@@ -47,12 +46,12 @@ export function Slider({ stops, ...values }: SliderProps) {
     lowerIndex,
     upperIndex,
     lastIndex,
-    stopWidth,
+    stopWidth: trackWidth / lastIndex,
     onMove: selectStop,
   });
   const rangeStyle = useAnimatedStyle(() => ({
-    left: lower.get() * stopWidth,
-    width: Math.max(0, upper.get() - lower.get()) * stopWidth,
+    left: `${(100 * lower.get()) / lastIndex}%`,
+    width: `${(100 * Math.max(0, upper.get() - lower.get())) / lastIndex}%`,
   }));
 
   return (
@@ -64,26 +63,28 @@ export function Slider({ stops, ...values }: SliderProps) {
         >
           <Animated.View style={[styles.range, { backgroundColor: colors.chart }, rangeStyle]} />
         </View>
-        {values.lower && lowerIndex !== null && (
+        <View style={styles.thumbs}>
+          {values.lower && lowerIndex !== null && (
+            <SliderThumb
+              label={values.lower.label}
+              valueText={values.lower.valueText}
+              position={lower}
+              lastIndex={lastIndex}
+              onStep={(direction) =>
+                selectStop('lower', Math.min(lowerIndex + direction, upperIndex))
+              }
+            />
+          )}
           <SliderThumb
-            label={values.lower.label}
-            valueText={values.lower.valueText}
-            position={lower}
-            stopWidth={stopWidth}
+            label={values.upper.label}
+            valueText={values.upper.valueText}
+            position={upper}
+            lastIndex={lastIndex}
             onStep={(direction) =>
-              selectStop('lower', Math.min(lowerIndex + direction, upperIndex))
+              selectStop('upper', Math.max(upperIndex + direction, lowerIndex ?? 0))
             }
           />
-        )}
-        <SliderThumb
-          label={values.upper.label}
-          valueText={values.upper.valueText}
-          position={upper}
-          stopWidth={stopWidth}
-          onStep={(direction) =>
-            selectStop('upper', Math.max(upperIndex + direction, lowerIndex ?? 0))
-          }
-        />
+        </View>
       </View>
     </GestureDetector>
   );
@@ -93,5 +94,7 @@ const styles = StyleSheet.create({
   // The negative margin aligns a knob at either end with the content beside it.
   slider: { height: size.touchTarget, justifyContent: 'center', marginHorizontal: -spacing.sm },
   track: { height: TRACK_HEIGHT, marginHorizontal: TRACK_INSET, borderRadius: radius.pill },
+  // As wide as the track, so that a percentage places a thumb's left edge.
+  thumbs: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 2 * TRACK_INSET },
   range: { position: 'absolute', height: TRACK_HEIGHT, borderRadius: radius.pill },
 });

@@ -8,7 +8,7 @@ interface SliderThumbProps {
   label: string;
   valueText: string;
   position: SharedValue<number>;
-  stopWidth: number;
+  lastIndex: number;
   /** A screen reader's swipe: one stop up or down. */
   onStep: (direction: 1 | -1) => void;
 }
@@ -16,10 +16,10 @@ interface SliderThumbProps {
 const KNOB_SIZE = 28;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export function SliderThumb({ label, valueText, position, stopWidth, onStep }: SliderThumbProps) {
+export function SliderThumb({ label, valueText, position, lastIndex, onStep }: SliderThumbProps) {
   const { colors, isNight } = useTheme();
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: position.get() * stopWidth }],
+    left: `${(100 * position.get()) / lastIndex}%`,
   }));
   return (
     <Animated.View
@@ -50,6 +50,7 @@ export function SliderThumb({ label, valueText, position, stopWidth, onStep }: S
 const styles = StyleSheet.create({
   target: {
     position: 'absolute',
+    top: 0,
     width: size.touchTarget,
     height: size.touchTarget,
     alignItems: 'center',

@@ -12,6 +12,7 @@ interface SliderGestureOptions {
   lowerIndex: number | null;
   upperIndex: number;
   lastIndex: number;
+  /** Zero until the track has been measured. */
   stopWidth: number;
   onMove: (thumb: ThumbName, stopIndex: number) => void;
 }
@@ -56,6 +57,7 @@ export function useSliderGesture(options: SliderGestureOptions) {
   }
 
   const pan = Gesture.Pan()
+    .enabled(stopWidth > 0)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE])
     .onBegin(({ x }) => touchStartX.set(x))
@@ -78,6 +80,7 @@ export function useSliderGesture(options: SliderGestureOptions) {
     .onFinalize(() => drag.set(null));
 
   const tap = Gesture.Tap()
+    .enabled(stopWidth > 0)
     .maxDistance(SCROLL_DISTANCE)
     .onStart(({ x }) => moveThumb(findNearestThumb(getPosition(x)), getPosition(x)));
 

@@ -181,6 +181,15 @@ describe('the routine step', () => {
     expect(adapters.requestConfirmation).toHaveBeenCalledTimes(1);
   });
 
+  it('asks nothing on leaving when a field was only focused', async () => {
+    const { adapters } = await renderSetup();
+    await pressControl(/Praia do Guincho/);
+    fireEvent(screen.getByLabelText('Maximum wind (km/h)'), 'blur');
+    await pressControl('Back');
+    await pressControl('Back');
+    expect(adapters.requestConfirmation).not.toHaveBeenCalled();
+  });
+
   it('acceptance check 4: a minimum above the maximum shows an error and saves nothing', async () => {
     await renderSetup();
     await pressControl(/Praia do Guincho/);

@@ -4,12 +4,12 @@ import { Platform, StyleSheet, TextInput, useWindowDimensions } from 'react-nati
 import { parseNumber } from '../../../domain/units/parseNumber';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { fontFamily, radius, size, spacing } from '../../../theme/tokens';
+import { fontFamily, radius, size } from '../../../theme/tokens';
 import type { NumberField } from '../hooks/useNumberField';
 
 /** Neither platform's decimal pad has a minus key. */
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-const INPUT_WIDTH = 58;
+const INPUT_WIDTH = 62;
 const MAX_FONT_SCALE = 1.6;
 const MAX_TEXT_LENGTH = 10;
 
@@ -70,8 +70,7 @@ export function NumberInput({ field }: { field: NumberField }) {
 const styles = StyleSheet.create({
   input: {
     minHeight: size.touchTarget,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: 0,
+    padding: 0,
     borderWidth: 1,
     borderRadius: radius.field,
     fontFamily: fontFamily.bold,

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Slider } from '../../../components/slider/Slider';
 import { Button } from '../../../components/ui/Button';
+import { ExpandableRow } from '../../../components/ui/ExpandableRow';
 import { Text } from '../../../components/ui/Text';
 import { spacing } from '../../../theme/tokens';
 import { useNumberField } from '../hooks/useNumberField';
 import type { NumberFieldName } from '../model/fieldScales';
-import { ExpandableRow } from './ExpandableRow';
 import { NumberInput } from './NumberInput';
 import { RoutineFieldError } from './RoutineFieldError';
 

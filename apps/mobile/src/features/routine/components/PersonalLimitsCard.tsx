@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
 import { DividedList } from '../../../components/ui/DividedList';
+import { ExpandableRow } from '../../../components/ui/ExpandableRow';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { factorIcons } from '../../../components/weather/factorIcons';
 import { UNSET_PERSONAL_LIMITS, type RoutineSettings } from '../../../domain/records/routine';
-import { ExpandableRow } from './ExpandableRow';
 import { NumberRow } from './NumberRow';
 import { TimeLimitRow } from './TimeLimitRow';
 import { WindDirectionRow } from './WindDirectionRow';

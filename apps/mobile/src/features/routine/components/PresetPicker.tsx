@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   // The row scrolls to the screen's edges, through its side padding.
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
   presets: { gap: 6, paddingHorizontal: spacing.lg },
-  preset: { paddingHorizontal: 14 },
+  preset: { paddingHorizontal: spacing.md },
 });

@@ -23,6 +23,7 @@ import { PresetPicker } from './PresetPicker';
 import { RangeField } from './RangeField';
 import { ScrollIntoViewContext } from './RoutineFieldError';
 import { TideCard } from './TideCard';
+import { TideWindowNote } from './TideWindowNote';
 import { WeekPreview } from './WeekPreview';
 
 interface RoutineFormProps {
@@ -111,6 +112,7 @@ export function RoutineForm(props: RoutineFormProps) {
                     />
                     <NumberRow name="stayMin" icon={Hourglass} />
                   </ListGroup>
+                  {state.hasTide && <TideWindowNote />}
                   <PersonalLimitsCard />
                 </>
               }

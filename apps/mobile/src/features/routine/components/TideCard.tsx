@@ -1,5 +1,4 @@
 import Info from 'lucide-react-native/icons/info';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PickerField } from '../../../components/PickerField';
@@ -8,15 +7,13 @@ import { ListGroup } from '../../../components/ui/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow';
 import { factorIcons } from '../../../components/weather/factorIcons';
 import type { TideSource } from '../../../domain/forecast/types';
-import { TIDE_PREFERENCES, type RoutineSettings } from '../../../domain/records/routine';
-import { exceedsTideWindow } from '../../../domain/tide/tidePreference';
+import { TIDE_PREFERENCES } from '../../../domain/records/routine';
 import { useRoutineField } from '../hooks/useRoutineField';
 
 /** `sourceKind` is undefined until the forecast has loaded. */
 export function TideCard({ sourceKind }: { sourceKind?: TideSource['kind'] }) {
   const { t } = useTranslation();
   const { value: tidePref, setValue } = useRoutineField('tidePref');
-  const stayMin = useWatch<RoutineSettings, 'stayMin'>({ name: 'stayMin' });
   const rowProps = { icon: factorIcons.tide, title: t('weather.factor.tide') };
 
   if (sourceKind === 'inland' || sourceKind === 'negligible') {
@@ -35,13 +32,8 @@ export function TideCard({ sourceKind }: { sourceKind?: TideSource['kind'] }) {
     label: t(`weather.tidePreference.${value}`),
   }));
   return (
-    <>
-      <ListGroup>
-        <PickerField {...rowProps} choices={choices} value={tidePref} onChange={setValue} />
-      </ListGroup>
-      {exceedsTideWindow({ tidePref, stayMin }) && (
-        <Banner icon={Info} message={t('routine.tideWindowNote')} />
-      )}
-    </>
+    <ListGroup>
+      <PickerField {...rowProps} choices={choices} value={tidePref} onChange={setValue} />
+    </ListGroup>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/ui/Button';
+import { ExpandableRow } from '../../../components/ui/ExpandableRow';
 import { Text } from '../../../components/ui/Text';
 import { factorIcons } from '../../../components/weather/factorIcons';
 import { COMPASS_POINTS, type CompassPoint } from '../../../domain/units/compass';
@@ -9,7 +10,6 @@ import { playSelectionHaptic } from '../../../platform/haptics';
 import { spacing } from '../../../theme/tokens';
 import { useRoutineField } from '../hooks/useRoutineField';
 import { CompassPicker } from './CompassPicker';
-import { ExpandableRow } from './ExpandableRow';
 
 export function WindDirectionRow() {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ export function useRoutineField<Name extends keyof RoutineSettings>(name: Name) 
     value: field.value,
     errorCode: fieldState.error?.message,
     validate,
-    setValue(value: RoutineSettings[Name]) {
+    setValue: (value: RoutineSettings[Name]) => {
       field.onChange(value);
       if (Object.keys(errors).length > 0) validate();
     },

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
-import MapPinned from 'lucide-react-native/icons/map-pinned';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
@@ -8,6 +8,7 @@ import { Button } from '../../../components/ui/Button';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
+import { useScreenLayout } from '../../../components/ui/useScreenLayout';
 import { PLACE_LIMITS, type Place } from '../../../domain/records/place';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { SignInCard } from '../../account/components/SignInCard';
@@ -24,9 +25,12 @@ export function PlaceLimitNotice(props: PlaceLimitNoticeProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
-  return (
-    <ScreenFrame title={t('setup.limit.title')} subtitle={props.newPlaceName} onPressBack={goBack}>
-      {props.isSignedIn ? (
+  const { isShort, hasLargeText } = useScreenLayout();
+  const frameProps = { title: t('setup.limit.title'), subtitle: props.newPlaceName };
+
+  if (props.isSignedIn) {
+    return (
+      <ScreenFrame {...frameProps} onPressBack={goBack}>
         <EmptyState
           icon={MapPinned}
           title={t('setup.limit.full.title', { max: PLACE_LIMITS.signedIn })}
@@ -34,11 +38,22 @@ export function PlaceLimitNotice(props: PlaceLimitNoticeProps) {
         >
           <Button label={t('selection.switcher.manage')} onPress={() => router.push('/places')} />
         </EmptyState>
-      ) : (
-        <SignInCard />
+      </ScreenFrame>
+    );
+  }
+
+  return (
+    <ScreenFrame {...frameProps} onPressBack={goBack}>
+      {!isShort && !hasLargeText && (
+        <EmptyState
+          icon={MapPinned}
+          title={t('setup.limit.guest.title')}
+          message={t('setup.limit.guest.message')}
+        />
       )}
+      <SignInCard />
       {props.replaceablePlace && (
-        <ListGroup title={t('setup.limit.guestGroup')}>
+        <ListGroup>
           <ListRow
             icon={ArrowLeftRight}
             title={t('setup.limit.replace', { name: props.replaceablePlace.name })}

@@ -1,8 +1,8 @@
 import Building from 'lucide-react-native/icons/building';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapIcon from 'lucide-react-native/icons/map';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Parasol from 'lucide-react-native/icons/parasol';
+import SearchX from 'lucide-react-native/icons/search-x';
 
 import { AttributionLinks } from '../../../components/AttributionLinks';
 import { EmptyState } from '../../../components/EmptyState';

@@ -34,7 +34,8 @@ describe('buildSetupParams', () => {
 
   it('omits ids, timestamps and unset limits', () => {
     const names = Object.keys(buildSetupParams(buildPlace(), buildRoutine()));
-    expect(names.filter((name) => /id$|At$|maxUvIndex/i.test(name))).toEqual([]);
+    const omittedNames = ['id', 'ownerId', 'placeId', 'createdAt', 'updatedAt', 'maxUvIndex'];
+    expect(names.filter((name) => omittedNames.includes(name))).toEqual([]);
   });
 });
 

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { canAddPlace } from '../../../domain/records/place';
+import { idSchema } from '../../../domain/records/validation';
 import { useIsSignedIn } from '../../../services/session/sessionStore';
 import { useRecordStore } from '../../../services/storage/recordStore';
 import { PlaceLimitNotice } from '../components/PlaceLimitNotice';
@@ -37,8 +38,9 @@ function SetupStep({ request, draftId }: { request: SetupRequest; draftId?: stri
  * pushes it again, so the platform's back gesture returns to the search.
  */
 export function SetupScreen() {
-  const params = useLocalSearchParams<{ draftId?: string }>();
+  const params = useLocalSearchParams();
   const request = parseSetupParams(params);
+  const draftId = idSchema.safeParse(params.draftId).data;
   // A second link changes this screen's parameters, and must fill the form anew.
-  return <SetupStep key={JSON.stringify(request)} request={request} draftId={params.draftId} />;
+  return <SetupStep key={JSON.stringify(request)} request={request} draftId={draftId} />;
 }

@@ -51,7 +51,10 @@ export const setup = {
   },
   limit: {
     title: 'Strand hinzufügen',
-    guestGroup: 'Oder behalte einen Strand, ohne Konto',
+    guest: {
+      title: 'Noch ein Strand?',
+      message: 'Ohne Konto speichert Sandglass nur einen Strand.',
+    },
     replace: '{{name}} ersetzen',
     replaceHint: 'Bis du den neuen speicherst, ändert sich nichts',
     full: {

@@ -49,9 +49,12 @@ export const setup = {
   },
   limit: {
     title: 'Add a beach',
-    guestGroup: 'Or keep one beach, without an account',
+    guest: {
+      title: 'One more beach?',
+      message: 'Without an account, Sandglass keeps one beach.',
+    },
     replace: 'Replace {{name}}',
-    replaceHint: 'Nothing changes until you save the new one',
+    replaceHint: 'Nothing changes until you save',
     full: {
       title: 'You have {{max}} places',
       message: 'That’s as many as an account can keep. Delete one to make room for a new beach.',

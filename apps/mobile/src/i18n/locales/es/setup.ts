@@ -50,7 +50,10 @@ export const setup = {
   },
   limit: {
     title: 'Añadir una playa',
-    guestGroup: 'O quédate con una playa, sin cuenta',
+    guest: {
+      title: '¿Una playa más?',
+      message: 'Sin cuenta, Sandglass guarda solo una playa.',
+    },
     replace: 'Sustituir {{name}}',
     replaceHint: 'Nada cambia hasta que guardes la nueva',
     full: {

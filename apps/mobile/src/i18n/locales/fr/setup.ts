@@ -50,7 +50,10 @@ export const setup = {
   },
   limit: {
     title: 'Ajouter une plage',
-    guestGroup: 'Ou gardez une seule plage, sans compte',
+    guest: {
+      title: 'Une plage de plus\u00A0?',
+      message: 'Sans compte, Sandglass ne garde qu’une plage.',
+    },
     replace: 'Remplacer {{name}}',
     replaceHint: 'Rien ne change avant l’enregistrement de la nouvelle',
     full: {

@@ -51,7 +51,10 @@ export const setup = {
   },
   limit: {
     title: 'Adicionar uma praia',
-    guestGroup: 'Ou fica com uma praia, sem conta',
+    guest: {
+      title: 'Mais uma praia?',
+      message: 'Sem conta, o Sandglass guarda só uma praia.',
+    },
     replace: 'Substituir {{name}}',
     replaceHint: 'Nada muda até guardares a nova',
     full: {

@@ -4,8 +4,8 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../../../components/ui/Icon';
-import { ListRow } from '../../../components/ui/ListRow';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
 
 interface ExpandableRowProps {
   icon: LucideIcon;
@@ -17,7 +17,7 @@ interface ExpandableRowProps {
   children: ReactNode;
 }
 
-/** A row that opens its editor in place, which keeps the week's preview in sight. */
+/** A row that shows its content in place, beneath itself. */
 export function ExpandableRow({
   isInitiallyExpanded = false,
   hasError = false,
