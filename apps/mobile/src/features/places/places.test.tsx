@@ -107,25 +107,30 @@ describe('the list', () => {
   });
 });
 
-describe('reordering', () => {
+describe('reordering, offline', () => {
+  async function renderOffline() {
+    const { adapters } = await renderPlaces();
+    act(() => adapters.connectivity.setOnline(false));
+  }
+
   it.each([
     ['Beach 3', 'Move up', ['Beach 1', 'Beach 3', 'Beach 2']],
     ['Beach 1', 'Move down', ['Beach 2', 'Beach 1', 'Beach 3']],
     ['Beach 3', 'Move to top', ['Beach 3', 'Beach 1', 'Beach 2']],
   ])('applies to %s the option "%s"', async (placeName, option, expectedNames) => {
-    await renderPlaces();
+    await renderOffline();
     await chooseOption(placeName, option);
     expect(listNames()).toEqual(expectedNames);
   });
 
   it('does not offer to move the first place up', async () => {
-    await renderPlaces();
+    await renderOffline();
     await pressButton('Options for Beach 1');
     expect(screen.getByRole('button', { name: 'Move up' })).toBeDisabled();
   });
 
   it('works through a screen reader action', async () => {
-    await renderPlaces();
+    await renderOffline();
     const row = screen.getByRole('button', { name: /Beach 1.*Leave at/ });
     fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'down' } });
     await advanceTime();

@@ -37,6 +37,9 @@ export const PlaceRow = memo(function PlaceRow(props: PlaceRowProps) {
   const outcome = usePlaceOutcome(place);
   const drag = useReorderableDrag();
   const moves = listPlaceMoves(index, placeCount).filter(({ isPossible }) => isPossible);
+  const outcomeTexts = outcome.isLoading
+    ? [t('common.loading')]
+    : [outcome.headline, outcome.detail];
 
   function startDrag() {
     playToggleHaptic();
@@ -54,39 +57,42 @@ export const PlaceRow = memo(function PlaceRow(props: PlaceRowProps) {
       onPressDelete={() => actions.requestDeletion(place)}
       onScrollEnabledChange={props.onScrollEnabledChange}
     >
-      <Card style={styles.card}>
-        <Touchable
-          accessibilityActions={[
-            ...moves.map(({ kind }) => ({ name: kind, label: t(`places.move.${kind}`) })),
-            { name: 'delete', label: t('places.delete.action') },
-          ]}
-          style={styles.summary}
-          onAccessibilityAction={handleAccessibilityAction}
-          onPress={() => openPlan(place.id)}
-          onLongPress={moves.length > 0 ? startDrag : undefined}
-        >
-          <PlaceSummary name={place.name} outcome={outcome} />
-        </Touchable>
-        <View style={styles.controls}>
-          <IconButton
-            icon={Ellipsis}
-            label={t('places.options', { name: place.name })}
-            onPress={() => props.onPressOptions(place.id)}
-          />
-          {moves.length > 0 && (
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              testID="drag-handle"
-              delayLongPress={HANDLE_DELAY_MS}
-              style={styles.handle}
-              onLongPress={startDrag}
-            >
-              <Icon icon={GripVertical} color="textSecondary" />
-            </Pressable>
-          )}
-        </View>
-      </Card>
+      {(isRevealed) => (
+        <Card style={styles.card}>
+          <Touchable
+            aria-label={[place.name, ...outcomeTexts].join(', ')}
+            accessibilityActions={[
+              ...moves.map(({ kind }) => ({ name: kind, label: t(`places.move.${kind}`) })),
+              { name: 'delete', label: t('places.delete.action') },
+            ]}
+            style={styles.summary}
+            onAccessibilityAction={handleAccessibilityAction}
+            onPress={isRevealed ? undefined : () => openPlan(place.id)}
+            onLongPress={moves.length > 0 ? startDrag : undefined}
+          >
+            <PlaceSummary name={place.name} outcome={outcome} />
+          </Touchable>
+          <View style={styles.controls}>
+            <IconButton
+              icon={Ellipsis}
+              label={t('places.options', { name: place.name })}
+              onPress={() => props.onPressOptions(place.id)}
+            />
+            {moves.length > 0 && (
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                testID="drag-handle"
+                delayLongPress={HANDLE_DELAY_MS}
+                style={styles.handle}
+                onLongPress={startDrag}
+              >
+                <Icon icon={GripVertical} color="textSecondary" />
+              </Pressable>
+            )}
+          </View>
+        </Card>
+      )}
     </SwipeToDelete>
   );
 });

@@ -14,7 +14,8 @@ interface SwipeToDeleteProps {
   /** The row closes when the promise settles, that is, after the confirmation. */
   onPressDelete: () => Promise<void>;
   onScrollEnabledChange: (isEnabled: boolean) => void;
-  children: ReactNode;
+  /** While `isRevealed`, a tap closes the row and must not act on it. */
+  children: (isRevealed: boolean) => ReactNode;
 }
 
 const BUTTON_WIDTH = 88;
@@ -43,6 +44,7 @@ export function SwipeToDelete({
       directionalDistanceChangeThreshold={SWIPE_THRESHOLD}
       setScrollEnabled={onScrollEnabledChange}
       swipeGestureBegan={() => setIsRevealed(true)}
+      onRowOpen={() => setIsRevealed(true)}
       onRowDidClose={() => setIsRevealed(false)}
       style={styles.row}
     >
@@ -60,7 +62,7 @@ export function SwipeToDelete({
         )}
       </View>
       <View>
-        {children}
+        {children(isRevealed)}
         {isRevealed && (
           <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={closeRow} />
         )}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components/ui/Text';
 import { FreshnessBanner } from '../../../components/weather/FreshnessBanner';
@@ -13,7 +13,7 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import { useNow } from '../../../services/device/clockStore';
 import { EMPTY_FORECAST } from '../../../services/forecast/emptyForecast';
 import { useForecast } from '../../../services/forecast/useForecast';
-import { spacing } from '../../../theme/tokens';
+import { size, spacing } from '../../../theme/tokens';
 import { useRoutine } from '../../selection/hooks/useSelection';
 import { DayLabels } from '../../week/components/DayLabels';
 import { PlanCell } from '../../week/components/PlanCell';
@@ -55,8 +55,14 @@ export function TripForecast({ place, dates, endDate }: TripForecastProps) {
           </Text>
         )}
       </View>
-      <View style={styles.grid}>
-        <View style={{ width: `${(100 * dates.length) / FORECAST_DAY_COUNT}%` }}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        alwaysBounceHorizontal={false}
+        style={styles.grid}
+        contentContainerStyle={styles.gridContent}
+      >
+        <View style={{ flex: dates.length, minWidth: dates.length * size.touchTarget }}>
           <DayLabels dates={dates} today={getLocalDate(now, place.timezone)} />
           <View style={styles.cells}>
             {plans.map((plan) =>
@@ -68,7 +74,8 @@ export function TripForecast({ place, dates, endDate }: TripForecastProps) {
             )}
           </View>
         </View>
-      </View>
+        <View style={{ flex: FORECAST_DAY_COUNT - dates.length }} />
+      </ScrollView>
       <FreshnessBanner remote={remote} issuedAt={getIssuedAt(forecast)} />
     </View>
   );
@@ -77,5 +84,6 @@ export function TripForecast({ place, dates, endDate }: TripForecastProps) {
 const styles = StyleSheet.create({
   forecast: { gap: spacing.sm },
   grid: { marginHorizontal: -spacing.sm, marginBottom: -spacing.xs },
+  gridContent: { flexGrow: 1 },
   cells: { flexDirection: 'row', paddingTop: 2 },
 });

@@ -26,25 +26,28 @@ export function TripForm({ trip, defaultPlace }: { trip: Trip | undefined; defau
   const router = useRouter();
   const format = useFormatter();
   const { t } = format;
-  const { isWide } = useScreenLayout();
+  const { isWide, isShort } = useScreenLayout();
   const form = useTripForm(trip, defaultPlace);
   const { place, dates, today, error } = form;
-  // While the dates are invalid, the card previews the first day alone.
-  const previewDates = error ? { ...dates, endDate: dates.startDate } : dates;
-  const isPast = getTripPhase(previewDates, today) === 'past';
+
+  function formatLabel(): string {
+    if (error) return t('trips.form.checkDates');
+    if (getTripPhase(dates, today) === 'past') return t('trips.form.datesPassed');
+    return formatTripTiming(dates, today, format);
+  }
 
   return (
     <ScreenFrame
       hasColumns={isWide}
       title={t(trip ? 'trips.form.editTitle' : 'trips.form.newTitle')}
-      footer={<Button label={t('trips.form.save')} onPress={form.submitForm} />}
+      footer={<Button label={t('trips.form.save')} disabled={!!error} onPress={form.submitForm} />}
       onPressBack={form.goBack}
     >
-      <TripSceneCard
-        label={isPast ? t('trips.form.datesPassed') : formatTripTiming(previewDates, today, format)}
-      >
-        <TripHeading placeName={place.name} trip={previewDates} today={today} />
-      </TripSceneCard>
+      {!isShort && (
+        <TripSceneCard label={formatLabel()}>
+          <TripHeading placeName={place.name} trip={dates} today={today} hasDates={!error} />
+        </TripSceneCard>
+      )}
       <Columns
         start={
           <ListGroup title={t('trips.form.where')}>

@@ -16,10 +16,12 @@ interface TripHeadingProps {
   today: LocalDate;
   /** A line above the name. */
   timing?: string;
+  /** False while the end date is invalid. */
+  hasDates?: boolean;
 }
 
 /** A calendar tile of the start date, beside the place and the dates. */
-export function TripHeading({ placeName, trip, today, timing }: TripHeadingProps) {
+export function TripHeading({ placeName, trip, today, timing, hasDates = true }: TripHeadingProps) {
   const format = useFormatter();
   const { colors } = useTheme();
   const { foreground, container } =
@@ -43,9 +45,11 @@ export function TripHeading({ placeName, trip, today, timing }: TripHeadingProps
         <Text variant="cardTitle" numberOfLines={2}>
           {placeName}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {formatTripDates(trip, today, format)}
-        </Text>
+        {hasDates && (
+          <Text variant="caption" color="textSecondary">
+            {formatTripDates(trip, today, format)}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -25,7 +25,7 @@ export function WeekGrid({ places }: { places: Place[] }) {
       sections={week.sections}
       keyExtractor={({ place }) => place.id}
       initialNumToRender={8}
-      windowSize={5}
+      windowSize={7}
       renderSectionHeader={({ section }) => (
         <WeekColumnHeader today={section.today} hasTitle={week.sections.length > 1} />
       )}

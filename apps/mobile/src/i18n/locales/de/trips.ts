@@ -26,7 +26,7 @@ export const trips = {
   benefit: {
     tides: {
       title: 'Gezeiten, Monate im Voraus',
-      message: 'Mit Sonnenaufgang und -untergang für jeden Tag.',
+      message: 'Dazu Sonnenaufgang und Sonnenuntergang.',
     },
     forecast: {
       title: 'Gute Tage, eine Woche vorher',
@@ -45,7 +45,8 @@ export const trips = {
     place: 'Strand',
     startDate: 'Erster Tag',
     endDate: 'Letzter Tag',
-    datesPassed: 'Diese Tage sind schon vorbei.',
+    datesPassed: 'Diese Tage sind vorbei',
+    checkDates: 'Prüfe die Daten',
     save: 'Reise speichern',
     error: {
       endBeforeStart: 'Der letzte Tag darf nicht vor dem ersten liegen.',

@@ -17,7 +17,7 @@ export const week = {
   missing_one: 'Noch keine Vorhersage für {{count}} Ort',
   missing_other: 'Noch keine Vorhersage für {{count}} Orte',
   localToday: 'Wo heute {{date}} ist',
-  localTimes: 'Es gilt die Ortszeit des jeweiligen Strandes.',
+  localTimes: 'Alle Zeiten sind Ortszeit.',
   goodDays_one: '{{count}} guter Tag',
   goodDays_other: '{{count}} gute Tage',
   noGoodDay: 'Kein guter Tag',

@@ -45,7 +45,8 @@ export const trips = {
     place: 'Beach',
     startDate: 'First day',
     endDate: 'Last day',
-    datesPassed: 'These dates have already passed.',
+    datesPassed: 'These dates have passed',
+    checkDates: 'Check the dates',
     save: 'Save trip',
     error: {
       endBeforeStart: 'The last day can’t be before the first day.',

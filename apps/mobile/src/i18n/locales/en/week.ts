@@ -6,7 +6,7 @@ export const week = {
       onlyFullWindow: 'The only window that fits your whole stay',
       fewestCautions: 'The fewest cautions this week',
       longestRun: 'It stays good the longest',
-      lowestRain: 'The driest of the longest windows',
+      lowestRain: 'The lowest chance of rain among the longest windows',
       soonest: 'The first of several equally good windows',
     },
   },

@@ -46,7 +46,8 @@ export const trips = {
     place: 'Playa',
     startDate: 'Primer día',
     endDate: 'Último día',
-    datesPassed: 'Estas fechas ya han pasado.',
+    datesPassed: 'Estas fechas ya han pasado',
+    checkDates: 'Revisa las fechas',
     save: 'Guardar viaje',
     error: {
       endBeforeStart: 'El último día no puede ser anterior al primero.',

@@ -46,7 +46,8 @@ export const trips = {
     place: 'Plage',
     startDate: 'Premier jour',
     endDate: 'Dernier jour',
-    datesPassed: 'Ces dates sont déjà passées.',
+    datesPassed: 'Ces dates sont passées',
+    checkDates: 'Vérifiez les dates',
     save: 'Enregistrer le voyage',
     error: {
       endBeforeStart: 'Le dernier jour ne peut pas précéder le premier.',

@@ -46,7 +46,8 @@ export const trips = {
     place: 'Praia',
     startDate: 'Primeiro dia',
     endDate: 'Último dia',
-    datesPassed: 'Estas datas já passaram.',
+    datesPassed: 'Estas datas já passaram',
+    checkDates: 'Verifica as datas',
     save: 'Guardar viagem',
     error: {
       endBeforeStart: 'O último dia não pode ser anterior ao primeiro.',
