@@ -43,6 +43,17 @@ export class FakeServer implements ServerConnection {
     return result instanceof Response ? result : new Response(JSON.stringify(result));
   };
 
+  /** Runs `interceptor` in place of the route's handler. Returns the function that undoes it. */
+  intercept(
+    route: string,
+    interceptor: (request: RecordedRequest, handler: RouteHandler) => unknown,
+  ) {
+    const handler = this.handlers[route];
+    if (!handler) throw new Error(`The route ${route} has no handler to intercept`);
+    this.handlers[route] = (request) => interceptor(request, handler);
+    return () => void (this.handlers[route] = handler);
+  }
+
   listRequests(route: string): RecordedRequest[] {
     return this.requests.filter((request) => request.route === route);
   }

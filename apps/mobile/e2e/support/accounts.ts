@@ -47,7 +47,7 @@ export async function waitForEmail(address: string) {
   let email: InboxEmail | undefined;
   await expect(async () => {
     const emails = (await (await fetch(`${inboxUrl}/api/email`)).json()) as InboxEmail[];
-    email = emails.find(({ to }) => to[0].address === address);
+    email = emails.find(({ to }) => to[0]?.address === address);
     expect(email).toBeDefined();
   }).toPass();
   return { subject: email?.subject, link: String(email?.text.match(/http\S+/)) };

@@ -50,8 +50,8 @@ export class SimulatedPhone {
     try {
       await syncReplica({
         api,
-        getReplica: this.store.getState,
-        updateReplica: this.store.setState,
+        getReplica: () => this.state,
+        updateReplica: (update) => this.store.setState(update),
       });
       return true;
     } catch (error) {
@@ -63,8 +63,8 @@ export class SimulatedPhone {
   private openStore() {
     const storage = {
       getItem: (key: string) => this.storedValues.get(key) ?? null,
-      setItem: (key: string, value: string) => this.storedValues.set(key, value),
-      removeItem: (key: string) => this.storedValues.delete(key),
+      setItem: (key: string, value: string) => void this.storedValues.set(key, value),
+      removeItem: (key: string) => void this.storedValues.delete(key),
     };
     return createRecordStore({ name: 'records', storage: createJSONStorage(() => storage) });
   }

@@ -15,7 +15,7 @@ import type { SimulatedPhone } from './SimulatedPhone';
 
 export interface TwoPhoneEnvironment {
   /** Two phones that are signed in to one new, empty account. */
-  createPhones: () => Promise<SimulatedPhone[]>;
+  createPhones: () => Promise<readonly [SimulatedPhone, SimulatedPhone]>;
   /** Makes the next edit later than every earlier one. */
   advanceClock: () => unknown;
 }
@@ -72,7 +72,7 @@ const faultsArbitrary = fc.array(
 );
 
 const stepArbitrary = fc.record({
-  phoneIndex: fc.nat(1),
+  phoneIndex: fc.constantFrom(0, 1),
   action: fc.oneof(
     { weight: 6, arbitrary: editArbitrary },
     { weight: 3, arbitrary: fc.record({ faults: faultsArbitrary }) },
@@ -152,7 +152,7 @@ async function runSteps(environment: TwoPhoneEnvironment, steps: ValueOf<typeof 
           typeof fault === 'string' ? fault : () => applyEdit(phone, fault),
         ),
       );
-    returnChecks[phoneIndex]();
+    returnChecks.forEach((checkForReturns) => checkForReturns());
   }
 
   for (const phone of [...phones, phones[0]]) assert.ok(await phone.sync());

@@ -71,13 +71,11 @@ describe('sync', () => {
 
   it('completes a save that went offline in flight, on reconnecting', async () => {
     const { adapters } = await renderAccount();
-    const { handlers } = adapters.server;
-    const putPlaces = handlers['PUT /places'];
-    handlers['PUT /places'] = () => {
-      handlers['PUT /places'] = putPlaces;
+    const restoreRoute = adapters.server.intercept('PUT /places', () => {
+      restoreRoute();
       adapters.connectivity.setOnline(false);
       throw new TypeError('Network request failed');
-    };
+    });
     await renamePlace();
 
     await setOnline(adapters, true);
@@ -112,11 +110,11 @@ describe('sync', () => {
 describe('a rejected write', () => {
   async function renderRejection() {
     const { adapters } = await renderAccount();
-    const { handlers } = adapters.server;
-    const putPlaces = handlers['PUT /places'];
-    handlers['PUT /places'] = () => buildErrorResponse(400, 'VALIDATION_FAILED');
+    const restoreRoute = adapters.server.intercept('PUT /places', () =>
+      buildErrorResponse(400, 'VALIDATION_FAILED'),
+    );
     await renamePlace();
-    handlers['PUT /places'] = putPlaces;
+    restoreRoute();
     return adapters;
   }
 
@@ -231,12 +229,10 @@ describe('signing out', () => {
 
   it('ignores a snapshot that arrives afterwards', async () => {
     const { adapters } = await renderAccount();
-    const { handlers } = adapters.server;
-    const getSnapshot = handlers['GET /account/snapshot'];
-    handlers['GET /account/snapshot'] = (request) => {
+    adapters.server.intercept('GET /account/snapshot', (request, getSnapshot) => {
       const snapshot = getSnapshot(request);
       return new Promise((resolve) => setTimeout(() => resolve(snapshot), 5000));
-    };
+    });
     await pressControl('Sync now');
 
     await pressControl('Sign out');

@@ -47,7 +47,7 @@ describe('requesting a link', () => {
 
     await pressControl('Retry');
 
-    expect(screen.getByText(TEST_USER.email)).toBeOnTheScreen();
+    expect(screen.getByLabelText(TEST_USER.email)).toBeOnTheScreen();
   });
 
   it.each([

@@ -132,7 +132,7 @@ describe('opening an unrequested link', () => {
   it('names the address and uploads nothing', async () => {
     const server = await openOtherLink();
 
-    expect(screen.getByText(OTHER_EMAIL)).toBeOnTheScreen();
+    expect(screen.getByLabelText(OTHER_EMAIL)).toBeOnTheScreen();
     expect(server.listRequests('PUT /places')).toEqual([]);
   });
 

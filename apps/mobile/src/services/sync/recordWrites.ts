@@ -53,8 +53,8 @@ export function listCreationWrites({ places, routines, trips, reminders }: Recor
   ];
 }
 
-/** Two phones can assign the same `order`; the further keys are the server's. */
-function comparePlaces(a: Place, b: Place): number {
+/** Two phones can assign the same `order`; the further keys make both show one sequence. */
+export function comparePlaces(a: Place, b: Place): number {
   return (
     a.order - b.order || Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1)
   );

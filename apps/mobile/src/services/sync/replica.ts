@@ -3,6 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { components } from '../api/schema.generated';
 import {
   applyWrite,
+  comparePlaces,
   countChangedRecords,
   findStoredRecord,
   getRecordKey,
@@ -99,7 +100,7 @@ export function mergeSnapshot(replica: Replica, snapshot: Records, deletedIds: s
   // Unchanged records keep their identity, so a sync that brings nothing new renders nothing.
   return dropObsoleteRejections({
     ...replica,
-    places: replaceEqualDeep(replica.places, merged.places),
+    places: replaceEqualDeep(replica.places, [...merged.places].sort(comparePlaces)),
     routines: replaceEqualDeep(replica.routines, merged.routines),
     trips: replaceEqualDeep(replica.trips, merged.trips),
     reminders: replaceEqualDeep(replica.reminders, merged.reminders),

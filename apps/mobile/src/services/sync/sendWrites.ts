@@ -1,21 +1,22 @@
 import { unwrapResponse, type ApiClient } from '../api/apiClient';
-import type { PutWrite, RecordWrite } from './recordWrites';
+import { isPutWrite, type PutWrite, type RecordWrite } from './recordWrites';
 
 const MAX_BATCH_SIZE = 100;
 
-/** The leading writes of a non-empty `queue` that fit one request: a deletion, or puts of a kind. */
-export function takeBatch(queue: RecordWrite[]): RecordWrite[] {
-  const [{ kind }] = queue;
-  const candidates = queue.slice(
-    0,
-    kind === 'placeDeletion' || kind === 'tripDeletion' ? 1 : MAX_BATCH_SIZE,
-  );
-  const endIndex = candidates.findIndex((write) => write.kind !== kind);
-  return endIndex < 0 ? candidates : candidates.slice(0, endIndex);
+/** The writes of one request: a deletion, or puts of one kind. */
+export type WriteBatch = [RecordWrite, ...RecordWrite[]];
+
+/** The leading writes of `queue` that fit one request, or null if it is empty. */
+export function takeBatch(queue: RecordWrite[]): WriteBatch | null {
+  const [first, ...following] = queue.slice(0, MAX_BATCH_SIZE);
+  if (!first) return null;
+  if (!isPutWrite(first)) return [first];
+  const endIndex = following.findIndex(({ kind }) => kind !== first.kind);
+  return [first, ...(endIndex < 0 ? following : following.slice(0, endIndex))];
 }
 
-/** Sends a batch from `takeBatch`. The server applies all of it or none. */
-export function sendWrites(api: ApiClient, batch: RecordWrite[]): Promise<unknown> {
+/** The server applies all of `batch` or none. */
+export function sendWrites(api: ApiClient, batch: WriteBatch): Promise<unknown> {
   const [first] = batch;
   switch (first.kind) {
     case 'placeDeletion':

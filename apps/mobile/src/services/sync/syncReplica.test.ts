@@ -31,11 +31,11 @@ function listRoutes(server: FakeServer): string[] {
 
 /** Makes the server refuse any batch of places that contains the name "Refused". */
 function refusePlaceName(server: FakeServer) {
-  const putPlaces = server.handlers['PUT /places'];
-  server.handlers['PUT /places'] = (request) =>
+  server.intercept('PUT /places', (request, putPlaces) =>
     JSON.stringify(request.body).includes('Refused')
       ? buildErrorResponse(400, 'VALIDATION_FAILED')
-      : putPlaces(request);
+      : putPlaces(request),
+  );
 }
 
 beforeEach(() => void jest.useFakeTimers({ now: TEST_NOW }));
@@ -43,7 +43,7 @@ beforeEach(() => void jest.useFakeTimers({ now: TEST_NOW }));
 it('converges two phones through random edits, faults and restarts', async () => {
   async function createPhones() {
     const { phone, otherPhone } = await createSetup([]);
-    return [phone, otherPhone];
+    return [phone, otherPhone] as const;
   }
   await assertTwoPhonesConverge(
     { createPhones, advanceClock: () => jest.advanceTimersByTime(1000) },
@@ -121,7 +121,7 @@ describe('a wrong clock', () => {
     phone.state.renamePlace(TEST_PLACE_ID, 'Later');
     await phone.sync();
 
-    expect(phone.state.places[0].name).toBe('Later');
+    expect(phone.state.places[0]?.name).toBe('Later');
   });
 
   it('does not let the earlier edit of a phone that is an hour ahead win', async () => {
@@ -136,7 +136,7 @@ describe('a wrong clock', () => {
 
     await phone.sync();
 
-    expect(phone.state.places[0].name).toBe('Later');
+    expect(phone.state.places[0]?.name).toBe('Later');
   });
 
   it('applies an edit after the clock was set back', async () => {
@@ -146,7 +146,7 @@ describe('a wrong clock', () => {
 
     phone.state.renamePlace(TEST_PLACE_ID, 'Second');
 
-    expect(phone.state.places[0].name).toBe('Second');
+    expect(phone.state.places[0]?.name).toBe('Second');
   });
 });
 
@@ -174,7 +174,7 @@ describe('a rejected write', () => {
     phone.restart();
     await phone.sync();
 
-    expect(phone.state.places[0].name).toBe('Refused');
+    expect(phone.state.places[0]?.name).toBe('Refused');
     expect(phone.state.rejectedWrites).toMatchObject([{ code: 'VALIDATION_FAILED' }]);
   });
 

@@ -1,7 +1,7 @@
 import { canAddPlace } from '../../domain/records/place';
 import { unwrapResponse, type ApiClient } from '../api/apiClient';
 import { isClientError, type ApiError } from '../api/apiErrors';
-import { getPlaceId, isPutWrite, type Records, type RecordWrite } from './recordWrites';
+import { getPlaceId, isPutWrite, type Records } from './recordWrites';
 import {
   dequeueWrites,
   mergeSnapshot,
@@ -10,7 +10,7 @@ import {
   type RejectedWrite,
   type Replica,
 } from './replica';
-import { sendWrites, takeBatch } from './sendWrites';
+import { sendWrites, takeBatch, type WriteBatch } from './sendWrites';
 
 export interface SyncContext {
   /** Bound to one session. */
@@ -26,7 +26,7 @@ function isRejection(error: unknown): error is ApiError {
   return isClientError(error) && !RETRYABLE_STATUSES.includes(error.status);
 }
 
-async function pushBatch(context: SyncContext, batch: RecordWrite[]): Promise<void> {
+async function pushBatch(context: SyncContext, batch: WriteBatch): Promise<void> {
   try {
     await sendWrites(context.api, batch);
   } catch (error) {
@@ -49,7 +49,9 @@ function estimateClockOffset(serverTime: string, sentAtMs: number, receivedAtMs:
 
 async function pushAndPull(context: SyncContext): Promise<Records> {
   const { api, getReplica, updateReplica } = context;
-  while (getReplica().queue.length > 0) await pushBatch(context, takeBatch(getReplica().queue));
+  for (let batch = takeBatch(getReplica().queue); batch; batch = takeBatch(getReplica().queue)) {
+    await pushBatch(context, batch);
+  }
 
   const sentAtMs = Date.now();
   const { serverTime, deletedIds, ...snapshot } = await unwrapResponse(

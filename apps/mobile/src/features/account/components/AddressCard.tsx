@@ -12,6 +12,7 @@ interface AddressCardProps {
 }
 
 const AVATAR_SIZE = 48;
+const LINE_BREAK_OPPORTUNITY = '\u200B';
 
 /** Shows the whole address, however long: the person decides by it. */
 export function AddressCard({ label, email, variant }: AddressCardProps) {
@@ -27,7 +28,9 @@ export function AddressCard({ label, email, variant }: AddressCardProps) {
         <Text variant="caption" color="textSecondary">
           {label}
         </Text>
-        <Text variant="bodyStrong">{email}</Text>
+        <Text aria-label={email} variant="bodyStrong">
+          {email.replace('@', `${LINE_BREAK_OPPORTUNITY}@`)}
+        </Text>
       </View>
     </Card>
   );

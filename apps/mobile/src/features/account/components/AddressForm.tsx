@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Mail from 'lucide-react-native/icons/mail';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { EmptyState } from '../../../components/EmptyState';
 import { Button } from '../../../components/ui/Button';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { Text } from '../../../components/ui/Text';
 import { TextField } from '../../../components/ui/TextField';
 import type { SendErrorKind } from '../hooks/useLinkRequest';
 import { SendErrorBanner } from './SendErrorBanner';
+import { SignInIntroduction } from './SignInIntroduction';
 
 const addressSchema = z.object({
   email: z.string().trim().toLowerCase().max(254).check(z.email()),
@@ -52,7 +51,7 @@ export function AddressForm({
         </>
       }
     >
-      <EmptyState icon={Mail} title={t('account.form.title')} message={t('account.form.message')}>
+      <SignInIntroduction>
         <Controller
           control={control}
           name="email"
@@ -76,7 +75,7 @@ export function AddressForm({
         <Text variant="caption" color="textSecondary">
           {t('account.form.note')}
         </Text>
-      </EmptyState>
+      </SignInIntroduction>
     </ScreenFrame>
   );
 }

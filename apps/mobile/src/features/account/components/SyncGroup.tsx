@@ -19,13 +19,15 @@ interface SyncGroupProps {
 }
 
 export function SyncGroup({ onPressSync, onPressPlaces }: SyncGroupProps) {
-  const { t, formatUpdateAge } = useFormatter();
+  const format = useFormatter();
+  const { t } = format;
   const { colors } = useTheme();
   const now = useNow();
   const { status, isSyncing, icon, tone, title, waitingText } = useSyncSummary();
   const placeCount = useRecordStore((state) => state.places.length);
   const syncedAtMs = useRecordStore((state) => state.syncedAtMs);
-  const ageText = syncedAtMs === null ? undefined : formatUpdateAge(now.getTime() - syncedAtMs);
+  const ageText =
+    syncedAtMs === null ? undefined : format.formatUpdateAge(now.getTime() - syncedAtMs);
 
   function renderSyncControl() {
     if (status === 'signInRequired') return null;

@@ -13,6 +13,12 @@ export function useAccountActions() {
   const { t } = useTranslation();
   const services = useServices();
 
+  const queueUpload = useMutation({ mutationFn: () => requestSync(services) });
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount(services),
+    onSuccess: () => showToast({ message: t('account.deletion.done') }),
+  });
+
   function confirmAction(title: string, message: string, confirmLabel: string): Promise<boolean> {
     return services.adapters.requestConfirmation({
       title,
@@ -24,7 +30,7 @@ export function useAccountActions() {
   }
 
   async function confirmAndSignOut() {
-    if (useRecordStore.getState().queue.length > 0) await requestSync(services);
+    if (useRecordStore.getState().queue.length > 0) await queueUpload.mutateAsync();
     const count = countUnconfirmedChanges(useRecordStore.getState());
     const isConfirmed = await confirmAction(
       t('account.signOut.title'),
@@ -37,37 +43,34 @@ export function useAccountActions() {
   }
 
   async function confirmAndDelete() {
-    if (
-      !(await confirmAction(
-        t('account.deletion.title'),
-        t('account.deletion.message'),
-        t('account.deletion.action'),
-      ))
-    )
-      return;
-    await deleteAccount(services);
-    showToast({ message: t('account.deletion.done') });
+    const isConfirmed = await confirmAction(
+      t('account.deletion.title'),
+      t('account.deletion.message'),
+      t('account.deletion.action'),
+    );
+    if (isConfirmed) deletion.mutate();
   }
 
   async function confirmAndDiscardRejected() {
-    if (
-      !(await confirmAction(
-        t('account.rejected.discardTitle'),
-        t('account.rejected.discardMessage'),
-        t('account.rejected.discard'),
-      ))
-    )
-      return;
+    const isConfirmed = await confirmAction(
+      t('account.rejected.discardTitle'),
+      t('account.rejected.discardMessage'),
+      t('account.rejected.discard'),
+    );
+    if (!isConfirmed) return;
     // The next snapshot replaces what these writes had changed.
     useRecordStore.setState({ rejectedWrites: [] });
     await requestSync(services);
   }
 
   return {
-    signOut: useMutation({ mutationFn: confirmAndSignOut }),
-    deletion: useMutation({ mutationFn: confirmAndDelete }),
+    isSendingQueue: queueUpload.isPending,
+    isDeleting: deletion.isPending,
+    hasDeletionFailed: deletion.isError,
+    signOut: () => void confirmAndSignOut(),
+    deleteAccount: () => void confirmAndDelete(),
     syncNow: () => void requestSync(services),
-    retryRejected: () => useRecordStore.setState(requeueRejectedWrites),
+    retryRejected: () => void useRecordStore.setState(requeueRejectedWrites),
     discardRejected: () => void confirmAndDiscardRejected(),
   };
 }

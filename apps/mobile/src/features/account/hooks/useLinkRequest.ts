@@ -25,7 +25,7 @@ export function useLinkRequest() {
     isSending: request.isPending,
     errorKind: request.error && classifySendError(request.error),
     sendLink: request.mutate,
-    changeAddress() {
+    changeAddress: () => {
       request.reset();
       setSentLink(null);
     },

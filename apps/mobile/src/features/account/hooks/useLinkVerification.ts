@@ -64,7 +64,7 @@ export function useLinkVerification(token: string) {
     state: getState(),
     acceptSignIn,
     retry: () => verifyToken(token),
-    cancel() {
+    cancel: () => {
       if (result && completion.isIdle) revokeSession(services, result.sessionToken);
       goBack();
     },

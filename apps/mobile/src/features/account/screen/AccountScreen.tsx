@@ -27,24 +27,24 @@ export function AccountScreen() {
   const goBack = useGoBack();
   const { user, sessionToken } = useSessionStore();
   const rejectionMessages = useRejectionMessages();
-  const { signOut, deletion, syncNow, retryRejected, discardRejected } = useAccountActions();
+  const actions = useAccountActions();
   useLeaveWhen(user === null);
   if (!user) return null;
 
-  const isBusy = signOut.isPending || deletion.isPending;
+  const isBusy = actions.isSendingQueue || actions.isDeleting;
   const spinner = <ActivityIndicator color={colors.textSecondary} />;
   return (
     <ScreenFrame title={t('account.title')} onPressBack={goBack}>
       <AddressCard variant="gradient" label={t('account.signedInAs')} email={user.email} />
-      <SyncGroup onPressSync={syncNow} onPressPlaces={() => router.push('/places')} />
+      <SyncGroup onPressSync={actions.syncNow} onPressPlaces={() => router.push('/places')} />
       {!sessionToken && (
         <Button label={t('account.card.action')} onPress={() => router.push('/sign-in')} />
       )}
       {rejectionMessages.length > 0 && (
         <RejectedChanges
           messages={rejectionMessages}
-          onPressRetry={retryRejected}
-          onPressDiscard={discardRejected}
+          onPressRetry={actions.retryRejected}
+          onPressDiscard={actions.discardRejected}
         />
       )}
       <ListGroup title={t('account.manageGroup')}>
@@ -52,19 +52,19 @@ export function AccountScreen() {
           icon={LogOut}
           title={t('account.signOut.action')}
           disabled={isBusy}
-          trailing={signOut.isPending ? spinner : null}
-          onPress={() => signOut.mutate()}
+          trailing={actions.isSendingQueue ? spinner : null}
+          onPress={actions.signOut}
         />
         <ListRow
           icon={Trash}
           tone="error"
           title={t('account.deletion.action')}
           disabled={isBusy}
-          trailing={deletion.isPending ? spinner : null}
-          onPress={() => deletion.mutate()}
+          trailing={actions.isDeleting ? spinner : null}
+          onPress={actions.deleteAccount}
         />
       </ListGroup>
-      {deletion.isError && (
+      {actions.hasDeletionFailed && (
         <Banner
           icon={CircleAlert}
           tone="error"
