@@ -49,7 +49,7 @@ it('keeps the chosen language across a restart', async () => {
 
 it("returns to the device's language", async () => {
   await renderApp({ url: '/settings', settings: { language: 'en' } });
-  await act(() => useDeviceStore.setState({ languageTags: ['fr-FR'] }));
+  act(() => useDeviceStore.setState({ languageTags: ['fr-FR'] }));
   await selectChoice('Language', 'Same as device');
   expect(screen.getByText('Préférences')).toBeOnTheScreen();
 });

@@ -78,7 +78,7 @@ describe("Android's back button", () => {
     const pressBack = spyOnBackButton();
     await launchFirstTime();
     await pressControl('Next');
-    await pressBack();
+    pressBack();
     expect(screen.getByText(FIRST_TITLE)).toBeOnTheScreen();
   });
 
@@ -86,7 +86,7 @@ describe("Android's back button", () => {
     const pressBack = spyOnBackButton();
     const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
     await launchFirstTime();
-    await pressBack();
+    pressBack();
     expect(exitApp).toHaveBeenCalled();
   });
 
@@ -94,7 +94,7 @@ describe("Android's back button", () => {
     const pressBack = spyOnBackButton();
     await renderApp({ url: '/settings' });
     await pressControl('Replay welcome');
-    await pressBack();
+    pressBack();
     expect(screen.queryByText(FIRST_TITLE)).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,9 @@ const ILLUSTRATIONS = {
 
 export function WelcomePanel({ panelId, isActive }: { panelId: PanelId; isActive: boolean }) {
   const { t } = useTranslation();
-  const { isLandscape, illustration, column, topBarBottom, controlsHeight } = useWelcomeLayout();
+  const [textHeight, setTextHeight] = useState(0);
+  const { isLandscape, illustration, column, topBarBottom, controlsHeight } =
+    useWelcomeLayout(textHeight);
   const Illustration = ILLUSTRATIONS[panelId];
   const title = t(`welcome.${panelId}.title`);
 
@@ -38,14 +40,19 @@ export function WelcomePanel({ panelId, isActive }: { panelId: PanelId; isActive
           column,
           { top: isLandscape ? topBarBottom : illustration.height, bottom: controlsHeight },
         ]}
-        contentContainerStyle={styles.texts}
+        contentContainerStyle={styles.content}
       >
-        <Text role="heading" variant="title" style={styles.title}>
-          {title}
-        </Text>
-        <Text color="textSecondary" style={styles.message}>
-          {t(`welcome.${panelId}.message`)}
-        </Text>
+        <View
+          style={styles.texts}
+          onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}
+        >
+          <Text role="heading" variant="title" style={styles.title}>
+            {title}
+          </Text>
+          <Text color="textSecondary" style={styles.message}>
+            {t(`welcome.${panelId}.message`)}
+          </Text>
+        </View>
       </ScrollView>
     </View>
   );
@@ -54,7 +61,8 @@ export function WelcomePanel({ panelId, isActive }: { panelId: PanelId; isActive
 const styles = StyleSheet.create({
   panel: { flex: 1 },
   scrollView: { position: 'absolute' },
-  texts: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  content: { flexGrow: 1, justifyContent: 'center' },
+  texts: { gap: spacing.sm, paddingVertical: spacing.sm },
   title: { fontSize: 30, lineHeight: 36 },
   message: { fontSize: 16, lineHeight: 23 },
 });

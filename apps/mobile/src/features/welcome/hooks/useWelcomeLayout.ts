@@ -1,15 +1,13 @@
-import { useWindowDimensions } from 'react-native';
-
 import { useScreenLayout } from '../../../components/ui/useScreenLayout';
 import { size, spacing } from '../../../theme/tokens';
 
 /** The illustrations are drawn for this area, below the top buttons, and scaled to fit. */
 const DESIGN_SIZE = { width: 390, height: 425, groundHeight: 162 };
 const MAX_SCALE = 1.7;
-/** Room for a title and message of the usual length; longer text scrolls. */
-const TEXT_HEIGHT = 172;
+/** Room for text of the usual length, which keeps the horizon level from panel to panel. */
+const MIN_TEXT_HEIGHT = 172;
 const DOTS_HEIGHT = 30;
-const MIN_ILLUSTRATION_SHARE = 0.42;
+const MIN_ILLUSTRATION_SHARE = 0.36;
 
 export interface IllustrationLayout {
   width: number;
@@ -19,9 +17,11 @@ export interface IllustrationLayout {
   fadeHeight: number;
 }
 
-/** The illustration is above the text in portrait, and beside it in landscape. */
-export function useWelcomeLayout() {
-  const { fontScale } = useWindowDimensions();
+/**
+ * The illustration is beside the text in landscape. In portrait it is above it, and shrinks to make
+ * room for `textHeight`; text that still does not fit scrolls.
+ */
+export function useWelcomeLayout(textHeight = 0) {
   const { width, height, insets, getSidePadding } = useScreenLayout();
   const isLandscape = width > height;
   const topBarBottom = insets.top + spacing.md + size.touchTarget;
@@ -29,7 +29,7 @@ export function useWelcomeLayout() {
   const controlsHeight = DOTS_HEIGHT + size.button + bottomPadding;
   const portraitHeight = Math.max(
     height * MIN_ILLUSTRATION_SHARE,
-    height - controlsHeight - TEXT_HEIGHT * fontScale,
+    height - controlsHeight - Math.max(MIN_TEXT_HEIGHT, textHeight),
   );
 
   const canvas = isLandscape ? { width: width / 2, height } : { width, height: portraitHeight };

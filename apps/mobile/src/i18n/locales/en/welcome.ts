@@ -5,13 +5,13 @@ export const welcome = {
   signIn: 'Sign in',
   progress: 'Step {{step}} of {{total}}',
   leaveTime: {
-    title: 'Know when to leave for\u00A0the\u00A0beach',
+    title: 'Know when to leave for\u00A0the beach',
     message: 'Sandglass watches the tide, sun and wind, and gives you one time.',
     cardTitle: 'Leave at {{time}}',
     cardMessage: 'Low tide, {{temperature}}, light breeze',
   },
   routine: {
-    title: 'Your tide, your\u00A0kind\u00A0of\u00A0weather',
+    title: 'Your tide, your wind, your weather',
     message: 'Rock pools at low tide or wind for a kite? Say what a good day is, beach by beach.',
   },
   timeline: {

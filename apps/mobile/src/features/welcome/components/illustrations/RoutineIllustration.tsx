@@ -10,7 +10,7 @@ import { IllustrationFrame, type IllustrationProps } from './IllustrationFrame';
 import { Oscillator } from './Oscillator';
 import { StrokePath } from './StrokePath';
 
-const SCENE: SceneState = { phase: 'day', weather: 'clear', sunProgress: 0.12, tideLevel: 0 };
+const SCENE: SceneState = { phase: 'day', weather: 'clear', sunProgress: 0.04, tideLevel: 0 };
 
 function Kite() {
   return (
