@@ -9,10 +9,10 @@ const dayMapColors = {
 export type MapColors = typeof dayMapColors;
 
 const nightMapColors: MapColors = {
-  water: '#0A2233',
-  land: '#1B313C',
-  park: '#1B3A3C',
-  road: '#2C4754',
+  water: '#071C2C',
+  land: '#213B48',
+  park: '#214344',
+  road: '#345261',
   label: '#9DB4BD',
 };
 

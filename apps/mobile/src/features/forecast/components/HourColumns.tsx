@@ -5,17 +5,18 @@ import { spacing } from '../../../theme/tokens';
 
 const LEAD_WIDTH = 126;
 const CELLS_WIDTH = 166;
+const MAX_TEXT_SCALE = 2;
 
 /**
  * The table's grid: a lead, then equal cells. On a narrow screen or with large text the cells wrap
  * below the lead, in every row alike.
  */
 export function HourColumns({ lead, children }: { lead: ReactNode; children: ReactNode }) {
-  const { fontScale } = useWindowDimensions();
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   return (
     <View style={styles.row}>
-      <View style={[styles.group, styles.lead, { flexBasis: LEAD_WIDTH * fontScale }]}>{lead}</View>
-      <View style={[styles.group, styles.cells, { flexBasis: CELLS_WIDTH * fontScale }]}>
+      <View style={[styles.group, styles.lead, { minWidth: LEAD_WIDTH * textScale }]}>{lead}</View>
+      <View style={[styles.group, styles.cells, { flexBasis: CELLS_WIDTH * textScale }]}>
         {children}
       </View>
     </View>

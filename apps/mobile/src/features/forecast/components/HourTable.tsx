@@ -28,9 +28,15 @@ function DayHeading({ label, format }: { label: string; format: Formatter }) {
     <View style={styles.heading}>
       <HourColumns
         lead={
-          <Text role="heading" variant="cardTitle" style={styles.day}>
-            {label}
-          </Text>
+          <View>
+            <Text role="heading" variant="cardTitle">
+              {label}
+            </Text>
+            {/* Grows with the text size as a row's lead does, so that both wrap together. */}
+            <Text aria-hidden variant="bodyStrong" style={styles.sizer}>
+              00:00 00 00°
+            </Text>
+          </View>
         }
       >
         {BADGE_COLUMN_KEYS.map((key) => (
@@ -89,6 +95,6 @@ export function HourTable({ table, today, format, isExpanded, ...handlers }: Hou
 const styles = StyleSheet.create({
   card: { gap: 2, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   heading: { paddingTop: spacing.md, paddingBottom: spacing.xs },
-  day: { flexShrink: 1 },
+  sizer: { height: 0, opacity: 0 },
   column: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useScreenLayout } from '../../../components/ui/useScreenLayout';
 import type { ForecastHour } from '../../../domain/forecast/types';
 import { listDailySummaries } from '../../../domain/plan/week';
 import type { Place } from '../../../domain/records/place';
@@ -27,7 +28,9 @@ export function useForecastScreen(place: Place) {
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
-  const [isTableExpanded, setIsTableExpanded] = useState(false);
+  const { isWide, isShort } = useScreenLayout();
+  // A tablet has room for all the hours beside the 7-day list.
+  const [isTableExpanded, setIsTableExpanded] = useState(isWide && !isShort);
   const forecast = remote.data;
 
   const content = useMemo(() => {

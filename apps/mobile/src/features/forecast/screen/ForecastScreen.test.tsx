@@ -31,9 +31,13 @@ function getRow(name: RegExp) {
   return screen.getByRole('button', { name });
 }
 
+function setWindowSize(width: number, height: number) {
+  act(() => Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } }));
+}
+
 async function rotateDevice() {
-  const { width, height, ...metrics } = Dimensions.get('window');
-  act(() => Dimensions.set({ window: { ...metrics, width: height, height: width } }));
+  const { width, height } = Dimensions.get('window');
+  setWindowSize(height, width);
   await advanceTime();
 }
 
@@ -43,6 +47,8 @@ async function selectThirdDayAt15() {
   await pressControl(/^15:00, Best hour/);
   await pressControl('Close');
 }
+
+beforeEach(() => setWindowSize(390, 844));
 
 describe('the selection', () => {
   const bestAt15 = { overrideHour: limitGoodHours([15, 18]) };
@@ -80,6 +86,12 @@ describe('the hourly table', () => {
     await renderForecast();
     await pressControl('Show all 48 hours');
     expect(screen.getAllByRole('heading', { name: /^(Today|Tomorrow|Monday)$/ })).toHaveLength(3);
+  });
+
+  it('starts expanded on a tablet', async () => {
+    setWindowSize(820, 1180);
+    await renderForecast();
+    expect(screen.getByText('Show fewer hours')).toBeOnTheScreen();
   });
 
   it('gives an hour its swim, wind and rain badges', async () => {

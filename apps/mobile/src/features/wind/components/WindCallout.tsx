@@ -63,7 +63,7 @@ export function WindCallout({ data, hourIndex, insets, isAtBeach, ...anchor }: W
         testID="wind-callout"
         style={[
           styles.bubble,
-          { backgroundColor: colors.card, boxShadow: floatingShadow },
+          { backgroundColor: colors.card, borderColor: colors.border, boxShadow: floatingShadow },
           bubbleStyle,
         ]}
         onLayout={({ nativeEvent: { layout } }) =>
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     maxWidth: 280,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
+    borderWidth: 1,
     borderRadius: radius.field,
     pointerEvents: 'none',
   },

@@ -28,14 +28,14 @@ interface WindMapProps {
 
 export function WindMap({ place, remote, onPressPlace }: WindMapProps) {
   const { MapView } = useAdapters();
-  const { floatingShadow } = useTheme();
+  const { colors, floatingShadow } = useTheme();
   const format = useFormatter(place.timezone);
   const { data } = remote;
   const { layout, control, mapRef, beach, beachRegion, region, calloutPosition, ...actions } =
     useWindMap(place, data);
   const { viewport, insets } = layout;
   const { hourIndex } = control;
-  const shadowStyle = { boxShadow: floatingShadow };
+  const floatingStyle = { borderWidth: 1, borderColor: colors.border, boxShadow: floatingShadow };
 
   return (
     <View style={styles.screen} onLayout={layout.measureMap}>
@@ -71,20 +71,20 @@ export function WindMap({ place, remote, onPressPlace }: WindMapProps) {
           hourIndex={hourIndex}
         />
       )}
-      <View style={[styles.header, layout.headerStyle]}>
+      <View style={[styles.header, layout.headerStyle]} onLayout={layout.measureHeader}>
         <View style={styles.controls}>
           <PillButton
             variant="surface"
             label={place.name}
             aria-label={format.t('selection.switcher.open', { name: place.name })}
             trailingIcon={ChevronDown}
-            style={[styles.place, shadowStyle]}
+            style={[styles.place, floatingStyle]}
             onPress={onPressPlace}
           />
           <IconButton
             icon={LocateFixed}
             label={format.t('wind.recenter')}
-            style={shadowStyle}
+            style={floatingStyle}
             onPress={actions.recenterMap}
           />
         </View>
@@ -92,7 +92,7 @@ export function WindMap({ place, remote, onPressPlace }: WindMapProps) {
           <WindNotices remote={remote} laterSelection={control.laterSelection} format={format} />
         </View>
       </View>
-      <Card style={[styles.panel, shadowStyle, layout.panelStyle]} onLayout={layout.measurePanel}>
+      <Card style={[styles.panel, floatingStyle, layout.panelStyle]} onLayout={layout.measurePanel}>
         {data ? <WindPanel data={data} control={control} format={format} /> : <WindPanelSkeleton />}
       </Card>
     </View>

@@ -1,7 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
 import { Banner } from '../../../components/ui/Banner';
-import { BeachTimeNote } from '../../../components/weather/BeachTimeNote';
 import { FreshnessBanner } from '../../../components/weather/FreshnessBanner';
 import { getLocalDate } from '../../../domain/time/zonedTime';
 import type { Formatter } from '../../../i18n/createFormatter';
@@ -35,7 +34,6 @@ export function WindNotices({ remote, laterSelection, format }: WindNoticesProps
           message={format.t('wind.beyondRange', { selection })}
         />
       )}
-      <BeachTimeNote timezone={format.timezone} />
     </>
   );
 }

@@ -7,7 +7,9 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { isDeviceTime } from '../../../domain/time/zoneOffset';
 import type { Formatter } from '../../../i18n/createFormatter';
+import { useNow } from '../../../services/device/clockStore';
 import { radius, size, spacing } from '../../../theme/tokens';
 import type { HourControl } from '../hooks/useHourControl';
 import type { WindData } from '../hooks/useWindData';
@@ -24,6 +26,7 @@ interface WindPanelProps {
 
 export function WindPanel({ data, control, format }: WindPanelProps) {
   const { t } = format;
+  const now = useNow();
   const hasSlider = data.hours.length > 1;
   return (
     <>
@@ -46,19 +49,26 @@ export function WindPanel({ data, control, format }: WindPanelProps) {
         </Text>
       )}
       <WindLegend format={format} />
-      {data.grid.attributions.map(({ text, url }) => (
-        <Touchable
-          key={text}
-          role="link"
-          hitSlop={spacing.md}
-          style={styles.attribution}
-          onPress={() => void Linking.openURL(url)}
-        >
-          <Text variant="micro" color="primary" maxFontSizeMultiplier={1.1} style={styles.link}>
-            {text}
+      <View style={styles.footer}>
+        {!isDeviceTime(format.timezone, now) && (
+          <Text variant="micro" color="textSecondary" maxFontSizeMultiplier={1.1}>
+            {t('wind.beachTime')}
           </Text>
-        </Touchable>
-      ))}
+        )}
+        {data.grid.attributions.map(({ text, url }) => (
+          <Touchable
+            key={text}
+            role="link"
+            hitSlop={spacing.md}
+            style={styles.attribution}
+            onPress={() => void Linking.openURL(url)}
+          >
+            <Text variant="micro" color="primary" maxFontSizeMultiplier={1.1} style={styles.link}>
+              {text}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
     </>
   );
 }
@@ -82,7 +92,14 @@ export function WindPanelSkeleton() {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  attribution: { alignSelf: 'center', paddingVertical: 3 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+  },
+  attribution: { maxWidth: '100%', paddingVertical: 3 },
   link: { textDecorationLine: 'underline' },
   skeleton: { gap: spacing.lg, paddingBottom: 34 },
   skeletonTexts: { flex: 1, gap: spacing.sm },

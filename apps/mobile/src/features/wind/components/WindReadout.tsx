@@ -37,7 +37,12 @@ export function WindReadout({ data, hourIndex, format }: WindReadoutProps) {
       aria-label={spokenTexts.filter(Boolean).join('. ')}
       style={styles.readout}
     >
-      <Text variant="cardTitle" maxFontSizeMultiplier={PANEL_MAX_FONT_SCALE}>
+      <Text
+        adjustsFontSizeToFit
+        variant="cardTitle"
+        numberOfLines={1}
+        maxFontSizeMultiplier={PANEL_MAX_FONT_SCALE}
+      >
         {title}
       </Text>
       <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={PANEL_MAX_FONT_SCALE}>

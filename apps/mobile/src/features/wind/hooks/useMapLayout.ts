@@ -17,12 +17,13 @@ export function useMapLayout() {
   const screen = useScreenLayout();
   const [mapSize, setMapSize] = useState({ width: screen.width, height: screen.height });
   const [panelHeight, setPanelHeight] = useState(ESTIMATED_PANEL_HEIGHT);
+  const [headerHeight, setHeaderHeight] = useState(size.touchTarget + spacing.sm);
   const { width, height } = mapSize;
 
   const sidePadding = screen.getSidePadding(width);
   const headerTop = screen.insets.top + spacing.md;
   const panelBottom = screen.tabBarClearance - spacing.xs;
-  const top = headerTop + size.touchTarget;
+  const top = headerTop + headerHeight;
   const right = screen.insets.right;
   const bottom = screen.isShort ? panelBottom : panelBottom + panelHeight;
   const left = screen.isShort ? sidePadding + SIDE_PANEL_WIDTH : screen.insets.left;
@@ -49,6 +50,9 @@ export function useMapLayout() {
     measureMap: ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
       // A hidden tab can measure zero.
       if (layout.width > 0) setMapSize({ width: layout.width, height: layout.height });
+    },
+    measureHeader: ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+      if (layout.height > 0) setHeaderHeight(layout.height);
     },
     measurePanel: ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
       if (layout.height > 0) setPanelHeight(layout.height);

@@ -1,10 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Profiler } from 'react';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { buildInstant, TEST_TODAY } from '../../../../test/builders';
+import { buildInstant, buildPlace, TEST_TODAY } from '../../../../test/builders';
 import { buildWindGrid } from '../../../../test/buildWindGrid';
 import { createTestAdapters } from '../../../../test/createTestAdapters';
 import { buildErrorResponse } from '../../../../test/FakeServer';
@@ -86,6 +85,11 @@ it('gives the legend in the person’s units', async () => {
   expect(screen.getByText('16+ kn')).toBeOnTheScreen();
 });
 
+it('labels the times of a beach in another zone', async () => {
+  await renderWind({ records: { places: [buildPlace({ timezone: 'Asia/Kathmandu' })] } });
+  expect(screen.getByText('Times are local to the beach')).toBeOnTheScreen();
+});
+
 it('credits the data', async () => {
   await renderWind();
   expect(screen.getByRole('link', { name: 'Wind data by Test provider' })).toBeOnTheScreen();
@@ -109,12 +113,12 @@ describe('dragging the slider', () => {
   it('renders the screen zero times over 12 hours', async () => {
     const onRender = jest.fn();
     const adapters = createWindAdapters();
-    adapters.MapView = (props) => (
-      <Profiler id="map" onRender={onRender}>
-        <TestMap {...props} />
-      </Profiler>
-    );
+    adapters.MapView = function CountingMap(props) {
+      onRender();
+      return <TestMap {...props} />;
+    };
     await renderWind({ adapters });
+    expect(onRender).toHaveBeenCalled();
     onRender.mockClear();
     await dragSlider(12);
     expect(onRender).toHaveBeenCalledTimes(0);

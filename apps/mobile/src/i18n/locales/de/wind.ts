@@ -27,4 +27,5 @@ export const wind = {
       message: 'Der Wetterdienst antwortet nicht. Versuch es gleich noch einmal.',
     },
   },
+  beachTime: 'Ortszeit am Strand',
 };

@@ -26,4 +26,5 @@ export const wind = {
       message: 'The weather service isn’t answering. Try again in a moment.',
     },
   },
+  beachTime: 'Times are local to the beach',
 };

@@ -28,4 +28,5 @@ export const wind = {
       message: 'El servicio meteorológico no responde. Inténtalo de nuevo en un momento.',
     },
   },
+  beachTime: 'Hora local de la playa',
 };

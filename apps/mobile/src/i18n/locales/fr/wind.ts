@@ -28,4 +28,5 @@ export const wind = {
       message: 'Le service météo ne répond pas. Réessayez dans un instant.',
     },
   },
+  beachTime: 'Heure locale de la plage',
 };

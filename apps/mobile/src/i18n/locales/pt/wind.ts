@@ -28,4 +28,5 @@ export const wind = {
       message: 'O serviço meteorológico não responde. Tenta de novo daqui a pouco.',
     },
   },
+  beachTime: 'Hora local da praia',
 };
