@@ -102,7 +102,7 @@ describe('the bell', () => {
   it('stays on while it waits for a window', async () => {
     await renderPlan(WITH_REMINDER, undefined, buildWindyForecast());
     expect(queryBell()).toBeChecked();
-    expect(screen.getByText(/It will ring if a window opens/)).toBeOnTheScreen();
+    expect(screen.getByText('Reminder waits for a window')).toBeOnTheScreen();
   });
 
   it('keeps its date while another date is shown', async () => {

@@ -11,7 +11,7 @@ export const reminders = {
     scheduled: 'Erinnerung um {{time}}',
     scheduledDayBefore: 'Erinnerung am Vortag um {{time}}',
     fired: 'Um {{time}} erinnert',
-    waiting: 'Die Erinnerung ist an. Sie klingelt, wenn sich ein Zeitfenster ergibt.',
+    waiting: 'Erinnerung wartet auf ein Zeitfenster',
     otherDate: 'Deine Erinnerung gilt für {{date}}',
     denied: 'Erlaube Mitteilungen in den Systemeinstellungen',
     needsPermission: 'Erlaube Mitteilungen, damit dich dieses Handy erinnern kann',

@@ -11,7 +11,7 @@ export const reminders = {
     scheduled: 'Reminder at {{time}}',
     scheduledDayBefore: 'Reminder the day before at {{time}}',
     fired: 'We reminded you at {{time}}',
-    waiting: 'Reminder is on. It will ring if a window opens.',
+    waiting: 'Reminder waits for a window',
     otherDate: 'Your reminder is for {{date}}',
     denied: 'Enable notifications in system settings',
     needsPermission: 'Allow notifications so that this phone can remind you',

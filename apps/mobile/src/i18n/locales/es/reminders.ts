@@ -11,7 +11,7 @@ export const reminders = {
     scheduled: 'Aviso a las {{time}}',
     scheduledDayBefore: 'Aviso el día anterior a las {{time}}',
     fired: 'Te avisamos a las {{time}}',
-    waiting: 'El aviso está activado. Sonará si aparece una franja.',
+    waiting: 'Aviso a la espera de una franja',
     otherDate: 'Tu aviso es para el {{date}}',
     denied: 'Activa las notificaciones en los ajustes del sistema',
     needsPermission: 'Permite las notificaciones para que este móvil te avise',

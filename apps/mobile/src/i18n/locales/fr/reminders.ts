@@ -11,7 +11,7 @@ export const reminders = {
     scheduled: 'Rappel à {{time}}',
     scheduledDayBefore: 'Rappel la veille à {{time}}',
     fired: 'Rappel envoyé à {{time}}',
-    waiting: 'Le rappel est activé. Il sonnera si un créneau se présente.',
+    waiting: 'Rappel en attente d’un créneau',
     otherDate: 'Votre rappel est prévu pour {{date}}',
     denied: 'Activez les notifications dans les réglages du système',
     needsPermission: 'Autorisez les notifications pour être averti sur ce téléphone',

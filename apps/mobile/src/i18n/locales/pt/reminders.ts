@@ -11,7 +11,7 @@ export const reminders = {
     scheduled: 'Lembrete às {{time}}',
     scheduledDayBefore: 'Lembrete na véspera às {{time}}',
     fired: 'Lembrámos-te às {{time}}',
-    waiting: 'O lembrete está ativo. Toca se surgir uma janela.',
+    waiting: 'Lembrete à espera de uma janela',
     otherDate: 'O teu lembrete é para {{date}}',
     denied: 'Ativa as notificações nas definições do sistema',
     needsPermission: 'Permite as notificações para este telemóvel te lembrar',
