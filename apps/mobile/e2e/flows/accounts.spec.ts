@@ -81,6 +81,15 @@ test('one tap in the inbox signs in and uploads the guest’s place', async ({
   expect(await unwrapResponse(api.GET('/places'))).toMatchObject([BEACHES.carcavelos]);
 });
 
+test('the development panel’s test login signs in', async ({ page, launchApp }) => {
+  await launchApp({ records: {} });
+
+  await page.getByTestId('dev-panel-tab').click();
+  await page.getByRole('button', { name: 'Sign in as tester@example.com' }).click();
+
+  await expect(page.getByText('Signed in as tester@example.com')).toBeVisible();
+});
+
 test('deleting the account signs out and ends the session', async ({ page, launchApp }) => {
   const account = await createAccount(buildRecords([BEACHES.carcavelos]));
   await launchApp({ url: '/account', account });
