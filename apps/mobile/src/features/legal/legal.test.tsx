@@ -1,10 +1,13 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildForecast } from '../../../test/builders';
+import { buildForecast, buildPlace } from '../../../test/builders';
 import { createTestAdapters } from '../../../test/createTestAdapters';
-import { NO_RECORDS, renderApp, restartApp } from '../../../test/renderApp';
+import { NO_RECORDS, renderApp } from '../../../test/renderApp';
 import { LANGUAGES } from '../../i18n/languages';
 import { translations } from '../../i18n/translations';
+import { getCacheFile, writeCachedResponse } from '../../services/forecast/responseCache';
+
+const SECOND_PLACE_ID = '7c1d8b63-4a1f-4e64-8b62-1a7a4d2e3f58';
 
 function createOfflineAdapters() {
   const adapters = createTestAdapters();
@@ -29,13 +32,14 @@ it('says that a good window does not make a beach safe', async () => {
 });
 
 it('credits each source of the cached forecasts once, offline', async () => {
-  const adapters = createTestAdapters();
-  const attribution = { text: 'Weather by Example', url: 'https://weather.example.com/' };
-  adapters.server.handlers['GET /forecast'] = () =>
-    buildForecast({ attributions: [attribution, attribution] });
-  const app = await renderApp({ adapters });
-  adapters.connectivity.setOnline(false);
-  await restartApp(app, '/legal/credits');
+  const adapters = createOfflineAdapters();
+  const attributions = [{ text: 'Weather by Example', url: 'https://weather.example.com/' }];
+  const places = [buildPlace(), buildPlace({ id: SECOND_PLACE_ID, lat: 38.73 })];
+  for (const place of places) {
+    const cacheFile = getCacheFile(place, 'forecast');
+    writeCachedResponse(adapters.fileCache, cacheFile, buildForecast({ attributions }));
+  }
+  await renderApp({ url: '/legal/credits', records: { places }, adapters });
   expect(screen.getAllByRole('link', { name: /Weather by Example/ })).toHaveLength(1);
 });
 

@@ -7,9 +7,9 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { Columns } from '../../../components/ui/Columns';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { Text } from '../../../components/ui/Text';
+import { useScreenLayout } from '../../../components/ui/useScreenLayout';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useAdapters } from '../../../services/ServicesProvider';
 import { FeedbackField } from '../components/FeedbackField';
@@ -19,6 +19,7 @@ import { useFeedback } from '../hooks/useFeedback';
 export function FeedbackScreen() {
   const { t } = useTranslation();
   const { contactEmail } = useAdapters().appInfo;
+  const { isShort } = useScreenLayout();
   const goBack = useGoBack('/settings');
   const feedback = useFeedback();
   const title = t('support.feedback.title');
@@ -54,24 +55,21 @@ export function FeedbackScreen() {
     </>
   );
   return (
-    <ScreenFrame hasColumns title={title} footer={footer} onPressBack={goBack}>
-      <Columns
-        start={
-          <Card variant="gradient">
-            <Text role="heading" variant="cardTitle">
-              {t('support.feedback.heading')}
-            </Text>
-            <Text color="textSecondary">{t('support.feedback.message')}</Text>
-          </Card>
-        }
-        end={
-          <FeedbackField
-            text={feedback.text}
-            problem={feedback.problem}
-            isReadOnly={feedback.isSending}
-            onChangeText={feedback.changeText}
-          />
-        }
+    <ScreenFrame title={title} footer={footer} onPressBack={goBack}>
+      {!isShort && (
+        <Card variant="gradient">
+          <Text role="heading" variant="cardTitle">
+            {t('support.feedback.heading')}
+          </Text>
+          <Text color="textSecondary">{t('support.feedback.message')}</Text>
+        </Card>
+      )}
+
+      <FeedbackField
+        text={feedback.text}
+        problem={feedback.problem}
+        isReadOnly={feedback.isSending}
+        onChangeText={feedback.changeText}
       />
     </ScreenFrame>
   );
