@@ -14,13 +14,17 @@ interface SceneCardProps {
   children: ReactNode;
 }
 
-const SHORE_HEIGHT = 52;
+/** The picture's heights at scale 1. A taller picture is drawn larger, up to `MAX_SCALE`. */
+const HEIGHTS = { picture: 160, shore: 65, arc: 28 };
+const MAX_SCALE = 1.4;
+/** Below the badge: a strip of sky and the shore. */
+const MIN_SCENERY_HEIGHT = 84;
 
 /** A main card with the scene above its content, or beside it on a wide screen. */
 export function SceneCard({ scene, badge, children }: SceneCardProps) {
   const { isWide } = useScreenLayout();
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
-  const horizonY = height - SHORE_HEIGHT;
+  const scale = Math.min(height / HEIGHTS.picture, MAX_SCALE);
   return (
     <Card variant="hero" style={[styles.card, isWide && styles.wideCard]}>
       <View
@@ -33,9 +37,9 @@ export function SceneCard({ scene, badge, children }: SceneCardProps) {
               scene={scene}
               width={width}
               height={height}
-              horizonY={horizonY}
-              arcHeight={22}
-              scale={0.8}
+              horizonY={height - HEIGHTS.shore * scale}
+              arcHeight={HEIGHTS.arc * scale}
+              scale={scale}
             />
           </View>
         )}
@@ -52,7 +56,7 @@ const styles = StyleSheet.create({
   picture: {
     alignItems: 'flex-start',
     padding: spacing.md,
-    paddingBottom: SHORE_HEIGHT + spacing.xxxl,
+    paddingBottom: MIN_SCENERY_HEIGHT,
     borderTopLeftRadius: radius.hero,
     overflow: 'hidden',
   },

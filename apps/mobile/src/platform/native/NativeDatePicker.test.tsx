@@ -14,6 +14,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+jest.mock('../../components/ui/useScreenLayout', () => ({
+  useScreenLayout: () => ({ isShort: false }),
+}));
 jest.mock('../../components/ui/Sheet', () => ({
   Sheet: ({ isOpen, children }: { isOpen: boolean; children: ReactNode }) => isOpen && children,
 }));

@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
+import { useScreenLayout } from '../../components/ui/useScreenLayout';
 import type { LocalDate } from '../../domain/time/calendar';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -24,12 +25,13 @@ function fromPickerValue(instant: Date): LocalDate {
 function InlineDatePicker({ isOpen, title, value, onChange, onClose }: DatePickerProps) {
   const { t, locale } = useFormatter();
   const { colors, isNight } = useTheme();
+  const { isShort } = useScreenLayout();
   return (
     <Sheet isOpen={isOpen} title={title} isContentDraggable={false} onClose={onClose}>
       <DateTimePicker
         accessibilityLabel={title}
         mode="date"
-        display="inline"
+        display={isShort ? 'spinner' : 'inline'}
         value={toPickerValue(value)}
         timeZoneName={PICKER_TIMEZONE}
         locale={locale}
