@@ -61,6 +61,7 @@ test('Map picker', async ({ page, context, t, launchApp, capture }) => {
   await launchApp({ url: '/setup-map?lat=38.679&lon=-9.336', records: {} });
   await expect(page.getByLabel(t('setup.map.name'))).toHaveValue(/Carcavelos/);
   await expect(page.locator('img.leaflet-tile-loaded').first()).toBeVisible();
+  await expect(page.locator('img.leaflet-tile:not(.leaflet-tile-loaded)')).toHaveCount(0);
   await capture('setup-map');
 
   await context.setOffline(true);
@@ -76,7 +77,9 @@ test('Routine step', async ({ page, t, launchApp, capture }) => {
   await expect(page.getByText(t('routine.preview.loading'))).toBeHidden();
   await capture('setup-routine');
 
-  await getButton(page, new RegExp(t('routine.field.stayMin'))).click();
+  const stayRow = getButton(page, new RegExp(t('routine.field.stayMin')));
+  // On a tablet the row starts expanded.
+  if ((await stayRow.getAttribute('aria-expanded')) === 'false') await stayRow.click();
   await page.getByRole('textbox', { name: t('routine.field.stayMin') }).fill('240');
   await page.getByRole('textbox', { name: t('routine.field.tempMinC') }).fill('35');
   await getButton(page, t('setup.save')).click();

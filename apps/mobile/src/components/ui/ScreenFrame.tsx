@@ -71,6 +71,7 @@ export function ScreenFrame({
                 paddingHorizontal,
                 paddingBottom: insets.bottom + spacing.md,
                 backgroundColor: colors.card,
+                borderColor: colors.border,
                 boxShadow: floatingShadow,
               },
             ]}
@@ -90,6 +91,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.md,
     paddingTop: spacing.md,
+    borderTopWidth: 1,
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
   },

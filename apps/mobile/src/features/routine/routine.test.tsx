@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 import {
   buildForecast,
@@ -12,6 +13,9 @@ import { advanceTime, renderApp, type RenderOptions } from '../../../test/render
 import { ROUTINE_PRESETS } from '../../domain/records/presets';
 import type { Routine } from '../../domain/records/routine';
 import { useRecordStore } from '../../services/storage/recordStore';
+
+// Jest's default window is tablet-sized, where the rows start expanded.
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } }));
 
 function renderEditor(routine: Partial<Routine> = {}, options: RenderOptions = {}) {
   const records = { routines: [buildRoutine(routine)] };

@@ -47,7 +47,8 @@ const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 export function RoutineForm(props: RoutineFormProps) {
   const { state } = props;
   const { t } = useTranslation();
-  const { isWide } = useScreenLayout();
+  const { isWide, isShort } = useScreenLayout();
+  const isTablet = isWide && !isShort;
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
@@ -104,13 +105,17 @@ export function RoutineForm(props: RoutineFormProps) {
               end={
                 <>
                   <ListGroup>
-                    <NumberRow name="maxRainPct" icon={factorIcons.rain} />
+                    <NumberRow
+                      name="maxRainPct"
+                      icon={factorIcons.rain}
+                      isInitiallyExpanded={isTablet}
+                    />
                     <NumberRow
                       name="travelMin"
                       icon={Car}
-                      isInitiallyExpanded={props.isTravelExpanded}
+                      isInitiallyExpanded={isTablet || props.isTravelExpanded}
                     />
-                    <NumberRow name="stayMin" icon={Hourglass} />
+                    <NumberRow name="stayMin" icon={Hourglass} isInitiallyExpanded={isTablet} />
                   </ListGroup>
                   {state.hasTide && <TideWindowNote />}
                   <PersonalLimitsCard />

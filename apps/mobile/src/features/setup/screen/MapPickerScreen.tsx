@@ -24,7 +24,8 @@ export function MapPickerScreen() {
   const { t } = useTranslation();
   const { MapView } = useAdapters();
   const { floatingShadow } = useTheme();
-  const { isWide, insets, getSidePadding } = useScreenLayout();
+  const { width, height, insets, getSidePadding } = useScreenLayout();
+  const hasSidePanel = width > height;
   const goBack = useGoBack();
   const { mapRef, ...picker } = useMapPicker();
 
@@ -57,7 +58,7 @@ export function MapPickerScreen() {
       isScrollable={false}
       title={t('setup.search.pickOnMap')}
       subtitle={t('setup.map.hint')}
-      footer={!isWide && panel}
+      footer={!hasSidePanel && panel}
       onPressBack={goBack}
     >
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
@@ -66,7 +67,7 @@ export function MapPickerScreen() {
           styles.content,
           {
             paddingHorizontal: getSidePadding(size.twoColumnMax),
-            paddingBottom: spacing.md + (isWide ? insets.bottom : 0),
+            paddingBottom: spacing.md + (hasSidePanel ? insets.bottom : 0),
           },
         ]}
       >
@@ -86,7 +87,7 @@ export function MapPickerScreen() {
             onPress={picker.location.request}
           />
         </View>
-        {isWide && (
+        {hasSidePanel && (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.sidePanel}
