@@ -1,3 +1,5 @@
+import '../../../test/registerAndroidModules';
+
 import * as BackgroundTask from 'expo-background-task';
 import { startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
@@ -11,8 +13,8 @@ import { nativeReminderScheduler as scheduler } from './nativeReminderScheduler'
 // Automatic mocks keep the libraries' real exports, enums and types.
 jest.mock('expo-notifications');
 jest.mock('expo-background-task');
-jest.mock('expo-intent-launcher');
 jest.mock('expo-task-manager');
+jest.mock('expo-intent-launcher');
 jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'com.example.app' } } }));
 jest.mock('react-native/Libraries/Utilities/Platform', () => {
   const actual = jest.requireActual<{ default: object }>(
