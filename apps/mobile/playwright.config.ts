@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 import which from 'which';
 
 import { apiUrl, ports, previewUrl, usesDevServers } from './e2e/support/addresses';
@@ -28,7 +28,7 @@ const SCREENSHOT_VARIANTS = {
   },
 } as const;
 
-const servers = [
+const servers: PlaywrightTestConfig['webServer'] = [
   {
     command: 'npm run dev --prefix ../api',
     url: `${apiUrl}/ready`,
@@ -75,6 +75,7 @@ export default defineConfig<AppOptions & ScreenshotOptions>({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'bench', testDir: 'e2e/bench' },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, options]) => ({
       name,
       testDir: 'e2e/screenshots',

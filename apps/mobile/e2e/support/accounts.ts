@@ -7,7 +7,7 @@ import { apiUrl, inboxUrl } from './addresses';
 export const realServer = { baseUrl: apiUrl, fetch };
 
 export function generateEmail(): string {
-  return `ana.${crypto.randomUUID().slice(0, 8)}@example.com`;
+  return `user.${crypto.randomUUID().slice(0, 8)}@example.com`;
 }
 
 /** The test login: the token that the e-mail would carry. */

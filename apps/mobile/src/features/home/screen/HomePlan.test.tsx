@@ -1,7 +1,5 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
   buildForecast,
@@ -13,6 +11,7 @@ import {
   TEST_TOMORROW,
 } from '../../../../test/builders';
 import { createTestAdapters } from '../../../../test/createTestAdapters';
+import { dragPan, releasePan, trackRenderedElements } from '../../../../test/dragging';
 import { advanceTime } from '../../../../test/renderApp';
 import { renderHome } from '../../../../test/renderHome';
 import { useDeviceStore } from '../../../services/device/deviceStore';
@@ -192,15 +191,22 @@ describe('the Now card', () => {
 describe('the timeline', () => {
   it('selects the hour at which a drag ends', async () => {
     await renderHome();
-    fireGestureHandler(getByGestureTestId('timeline-pan'), [
-      { state: State.BEGAN, x: 200 },
-      { state: State.ACTIVE, x: 100 },
-      { state: State.END, x: 0 },
-    ]);
-    await advanceTime();
+    await dragPan('timeline-pan', 100, 50);
+    await releasePan('timeline-pan', 0);
     expect(useSelectionStore.getState().hour).toBe(
       buildInstant(TEST_TOMORROW, '05:00').toISOString(),
     );
+  });
+
+  it('renders nothing but the readout during a drag', async () => {
+    await renderHome();
+    const listRenderedElements = trackRenderedElements();
+    await dragPan('timeline-pan', 100, 10);
+    expect(listRenderedElements()).toEqual([
+      screen.getByTestId('timeline-readout'),
+      screen.getByText(/^10:00 · 23°/),
+      screen.getByText('Suits your routine'),
+    ]);
   });
 
   it('steps by an hour for a screen reader', async () => {

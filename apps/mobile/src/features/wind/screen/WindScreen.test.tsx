@@ -1,11 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { DeviceEventEmitter } from 'react-native';
-import { State } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildInstant, buildPlace, TEST_TODAY } from '../../../../test/builders';
 import { buildWindGrid } from '../../../../test/buildWindGrid';
 import { createTestAdapters } from '../../../../test/createTestAdapters';
+import { dragPan, releasePan, trackRenderedElements } from '../../../../test/dragging';
 import { buildErrorResponse } from '../../../../test/FakeServer';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime, renderApp, restartApp, type RenderOptions } from '../../../../test/renderApp';
@@ -31,35 +29,17 @@ async function renderWind(options: RenderOptions = {}) {
   return app;
 }
 
-/** `fireGestureHandler` always ends the gesture, so a drag in progress needs single events. */
-async function emitSliderEvent(hourIndex: number, change?: { oldState: State; state: State }) {
-  const { handlerTag } = getByGestureTestId('hour-slider');
-  const event = { handlerTag, x: (hourIndex + 0.5) * BAR_PITCH, state: State.ACTIVE, ...change };
-  const eventName = change ? 'onGestureHandlerStateChange' : 'onGestureHandlerEvent';
-  act(() => DeviceEventEmitter.emit(eventName, event));
-  await advanceTime();
-}
-
-async function dragSlider(lastIndex: number) {
-  await emitSliderEvent(0, { oldState: State.UNDETERMINED, state: State.BEGAN });
-  await emitSliderEvent(0, { oldState: State.BEGAN, state: State.ACTIVE });
-  for (let hourIndex = 1; hourIndex <= lastIndex; hourIndex++) await emitSliderEvent(hourIndex);
+function dragSlider(lastIndex: number) {
+  return dragPan('hour-slider', lastIndex * BAR_PITCH, BAR_PITCH);
 }
 
 function releaseSlider(hourIndex: number) {
-  return emitSliderEvent(hourIndex, { oldState: State.ACTIVE, state: State.END });
+  return releasePan('hour-slider', hourIndex * BAR_PITCH);
 }
 
 async function emitMapEvent(eventName: string, payload: object) {
   fireEvent(screen.getByTestId('map'), eventName, payload);
   await advanceTime();
-}
-
-/** React gives an element new props whenever the component that returns it renders. */
-function trackRenderedElements() {
-  const listElements = () => screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string');
-  const initialProps = new Set<unknown>(listElements().map(({ props }) => props));
-  return () => listElements().filter(({ props }) => !initialProps.has(props));
 }
 
 function getSelectedHour() {

@@ -32,7 +32,10 @@ export function TimelineReadout({ checks, tidePoints, cursorIndex, format }: Tim
     : { values: format.t('home.timeline.hint'), verdict: format.t('home.timeline.legend') };
   const verdictColor = check && isSuitable(check) ? 'primary' : 'textSecondary';
   return (
-    <View style={[styles.readout, { backgroundColor: colors.background }]}>
+    <View
+      testID="timeline-readout"
+      style={[styles.readout, { backgroundColor: colors.background }]}
+    >
       <Text variant="label">{values}</Text>
       <Text variant="caption" color={verdictColor}>
         {verdict}
