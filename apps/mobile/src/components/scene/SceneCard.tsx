@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   sidePicture: { width: '40%', borderBottomLeftRadius: radius.hero },
   canvas: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
   content: { gap: spacing.md, padding: spacing.lg },
-  sideContent: { flex: 1 },
+  sideContent: { flex: 1, justifyContent: 'center' },
 });

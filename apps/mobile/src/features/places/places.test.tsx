@@ -68,6 +68,13 @@ describe('a place’s outcome', () => {
     expect(screen.getByText(/^Tomorrow · 09:00–11:00/)).toBeOnTheScreen();
   });
 
+  it('comes with the credit for its data', async () => {
+    await renderOutcome({
+      attributions: [{ text: 'Weather by Example', url: 'https://example.com' }],
+    });
+    expect(screen.getByText('Weather by Example')).toBeOnTheScreen();
+  });
+
   it('is marked stale offline', async () => {
     const { adapters } = await renderOutcome({ overrideHour: limitGoodHours([9, 14]) });
     act(() => adapters.connectivity.setOnline(false));

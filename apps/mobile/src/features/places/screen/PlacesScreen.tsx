@@ -17,6 +17,7 @@ import { spacing } from '../../../theme/tokens';
 import { SignInCard } from '../../account/components/SignInCard';
 import { SyncBanner } from '../../account/components/SyncBanner';
 import { SyncStatus } from '../../account/components/SyncStatus';
+import { ForecastCredits } from '../components/ForecastCredits';
 import { LocalTimesNote } from '../components/LocalTimesNote';
 import { NoPlacesNotice } from '../components/NoPlacesNotice';
 import { PlaceList } from '../components/PlaceList';
@@ -80,6 +81,7 @@ export function PlacesScreen() {
               </Text>
             )}
             <SyncStatus />
+            <ForecastCredits places={places} />
           </View>
         }
       />

@@ -3,17 +3,26 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { GroupTitle } from '../../../components/ui/GroupTitle';
 import { useScreenLayout } from '../../../components/ui/useScreenLayout';
+import { removeDuplicates } from '../../../domain/common/statistics';
+import { useNow } from '../../../services/device/clockStore';
 import { size, spacing } from '../../../theme/tokens';
 import { SyncBanner } from '../../account/components/SyncBanner';
 import { SyncStatus } from '../../account/components/SyncStatus';
+import { ForecastCredits } from '../../places/components/ForecastCredits';
 import { LocalTimesNote } from '../../places/components/LocalTimesNote';
-import type { TripSection } from '../model/tripSchedule';
+import { listForecastDates, type TripSection } from '../model/tripSchedule';
 import { TripCard } from './TripCard';
 
 export function TripList({ sections }: { sections: TripSection[] }) {
   const { t } = useTranslation();
   const { isWide, tabBarClearance, getSidePadding } = useScreenLayout();
   const activeEntries = sections.flatMap(({ key, data }) => (key === 'past' ? [] : data));
+  const now = useNow();
+  const forecastPlaces = removeDuplicates(
+    activeEntries
+      .filter(({ trip, place }) => listForecastDates(trip, place.timezone, now).length > 0)
+      .map(({ place }) => place),
+  );
   return (
     <SectionList
       sections={sections}
@@ -30,8 +39,9 @@ export function TripList({ sections }: { sections: TripSection[] }) {
       ListHeaderComponent={SyncBanner}
       ListFooterComponent={
         <View style={styles.footer}>
-          <LocalTimesNote places={activeEntries.map(({ place }) => place)} />
+          <LocalTimesNote places={forecastPlaces} />
           <SyncStatus />
+          <ForecastCredits places={forecastPlaces} />
         </View>
       }
       contentContainerStyle={{

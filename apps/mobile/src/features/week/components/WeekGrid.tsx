@@ -1,9 +1,9 @@
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { useScreenLayout } from '../../../components/ui/useScreenLayout';
-import { DataFooter } from '../../../components/weather/DataFooter';
 import type { Place } from '../../../domain/records/place';
 import { spacing } from '../../../theme/tokens';
+import { ForecastCredits } from '../../places/components/ForecastCredits';
 import { LocalTimesNote } from '../../places/components/LocalTimesNote';
 import { useGridLayout } from '../hooks/useGridLayout';
 import { useWeekOverview } from '../hooks/useWeekOverview';
@@ -45,7 +45,7 @@ export function WeekGrid({ places }: { places: Place[] }) {
       ListFooterComponent={
         <View style={blockStyle}>
           <StatusLegend />
-          <DataFooter attributions={week.attributions} isSimulated={week.isSimulated} />
+          <ForecastCredits places={places} />
         </View>
       }
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}

@@ -48,15 +48,12 @@ export function useWeekOverview(places: Place[]) {
 
   const overview = useMemo(() => {
     const forecasts = entries.map(({ forecast }) => forecast);
-    const attributions = forecasts.flatMap((forecast) => forecast.attributions);
     return {
       sections: groupByLocalDate(entries, now),
       bestOuting: findBestOuting(entries, now),
       isLoading: entries.some(({ isLoading }) => isLoading),
       oldestIssuedAt:
         forecasts.flatMap((forecast) => getIssuedAt(forecast) ?? []).sort()[0] ?? null,
-      attributions: [...new Map(attributions.map((item) => [item.text, item])).values()],
-      isSimulated: forecasts.some(({ simulated }) => simulated),
     };
   }, [entries, now]);
 
