@@ -1,7 +1,7 @@
 import { stationsById, type Station } from '@neaps/tide-database';
 import type { Coordinates } from '../../src/common/schemas/coordinates.schema.js';
 import { HOUR_MS, MINUTE_MS } from '../../src/common/time/durations.js';
-import { isSea } from '../../src/modules/tides/coast/sea-mask.js';
+import { isSea } from '../../src/modules/tides/coast/masks.js';
 import { predictExtremes } from '../../src/modules/tides/prediction/station-curve.js';
 import type { Extreme } from '../../src/modules/tides/prediction/tide-curve.js';
 import type { SeaLevel } from '../../src/modules/tides/tides.types.js';

@@ -5,12 +5,18 @@ import type { TideSource } from './tides.schemas.js';
 const MAX_HIGH_CONFIDENCE_DISTANCE_KM = 10;
 const MAX_MEDIUM_CONFIDENCE_DISTANCE_KM = 50;
 
-/** Confidence follows the distance, and is one level lower where nearby stations disagree. */
+/**
+ * Confidence follows the distance, and is one level lower where nearby stations disagree. A
+ * sheltered gauge never gives an open coast high confidence.
+ */
 export function rateConfidence({
   distanceKm,
   stationsDisagree,
+  isGaugeSheltered,
 }: Omit<StationSelection, 'station'>): TideSource['confidence'] {
-  if (distanceKm <= MAX_HIGH_CONFIDENCE_DISTANCE_KM) return stationsDisagree ? 'medium' : 'high';
+  if (distanceKm <= MAX_HIGH_CONFIDENCE_DISTANCE_KM) {
+    return stationsDisagree || isGaugeSheltered ? 'medium' : 'high';
+  }
   if (distanceKm <= MAX_MEDIUM_CONFIDENCE_DISTANCE_KM) return stationsDisagree ? 'low' : 'medium';
   return 'low';
 }

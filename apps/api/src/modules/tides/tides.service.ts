@@ -10,9 +10,10 @@ import {
   buildTidePoints,
   computeMeanRangeM,
   extendRange,
+  MIN_MEAN_RANGE_M,
   type TimeRange,
 } from './prediction/tide-curve.js';
-import { classifyTideSite, MIN_MEAN_RANGE_M, type TideSite } from './tide-site.js';
+import { classifyTideSite, type TideSite } from './tide-site.js';
 import { describeStationlessSource, describeStationSource } from './tide-source.js';
 import type { TidePoint, TideSource } from './tides.schemas.js';
 import type { MarineData } from './tides.types.js';

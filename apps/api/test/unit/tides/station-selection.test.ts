@@ -29,6 +29,7 @@ describe('on an open coast', () => {
   it.each([
     ['Ocean City', OCEAN_CITY, OCEAN_CITY_PIER_ID],
     ['Lacanau', { lat: 45.001, lon: -1.203 }, 'ticon/mimizan-6144-fra-refmar'],
+    ['Cap Ferret', { lat: 44.64, lon: -1.258 }, 'ticon/mimizan-6144-fra-refmar'],
     ['Long Beach Island', { lat: 39.64, lon: -74.18 }, 'noaa/8534720'],
     ['Fire Island', { lat: 40.643, lon: -73.155 }, 'noaa/8534720'],
   ])('%s gets the ocean tide and not that of its lagoon', (_name, place, referenceId) => {
@@ -49,6 +50,13 @@ describe('on an open coast', () => {
     const matosinhos = { lat: 41.176, lon: -8.693 };
 
     expect(requireSelection(matosinhos).station.id).toBe('ticon/vigo-vigo-esp-ieo');
+  });
+
+  it.each([
+    ['Scheveningen', { lat: 52.113, lon: 4.278 }, 'Scheveningen'],
+    ['Omaha Beach', { lat: 49.371, lon: -0.88 }, 'Ouistreham'],
+  ])('%s does not get a distant gauge that the tide reaches earlier', (_name, place, expected) => {
+    expect(requireSelection(place).station.name).toBe(expected);
   });
 
   it('ignores an open-coast gauge past a cape where two tides meet', () => {
@@ -117,7 +125,16 @@ describe('confidence', () => {
     [50, true, 'low'],
     [150, true, 'low'],
   ])('at %d km with stationsDisagree %s is %s', (distanceKm, stationsDisagree, expected) => {
-    expect(rateConfidence({ distanceKm, stationsDisagree })).toBe(expected);
+    expect(rateConfidence({ distanceKm, stationsDisagree, isGaugeSheltered: false })).toBe(
+      expected,
+    );
+  });
+
+  it('is not high when an ocean beach has only a lagoon gauge', () => {
+    const capFerret = { lat: 44.64, lon: -1.258 };
+    const lagoonGauges = findNearbyStations(capFerret).filter(({ distanceKm }) => distanceKm <= 10);
+
+    expect(rateConfidence(selectStation(capFerret, lagoonGauges)!)).toBe('medium');
   });
 
   it('reports disagreement where a nearer gauge is hours later', () => {

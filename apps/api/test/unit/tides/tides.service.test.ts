@@ -1,12 +1,15 @@
+import { readFileSync } from 'node:fs';
 import { stations } from '@neaps/tide-database';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { Coordinates } from '../../../src/common/schemas/coordinates.schema.js';
 import { DAY_MS, HOUR_MS } from '../../../src/common/time/durations.js';
+import { CATALOG_URL, parseCatalog } from '../../../src/modules/beaches/starter-beaches.js';
 import {
   getStationCoordinates,
   isUsableStation,
 } from '../../../src/modules/tides/stations/nearby-stations.js';
+import { classifyTideSite } from '../../../src/modules/tides/tide-site.js';
 import { tidePointSchema, tideSourceSchema } from '../../../src/modules/tides/tides.schemas.js';
 import { TidesService } from '../../../src/modules/tides/tides.service.js';
 import type { MarineData } from '../../../src/modules/tides/tides.types.js';
@@ -107,6 +110,28 @@ describe('a coast without a station', () => {
   });
 });
 
+describe('an estuary or lagoon inside the coastline', () => {
+  it.each([
+    ['Alburrica', 38.655, -9.087, 'Cascais'],
+    ['Rosário', 38.677, -9.013, 'Cascais'],
+    ['Alcochete', 38.75, -8.973, 'Cascais'],
+    ['Falkenstein', 53.563, 9.765, 'Cranz'],
+    ['Övelgönne', 53.544, 9.905, 'Cranz'],
+    ['Matilda Bay', -31.979, 115.822, 'Perth Barrack Street Jetty'],
+  ])('%s gets a station even without marine data', (_name, lat, lon, stationName) => {
+    expect(getTides({ lat, lon }, { status: 'none' }).tideSource).toMatchObject({
+      kind: 'station',
+      stationName,
+    });
+  });
+
+  it('gets the modelled sea level where there is no station', () => {
+    const riaDeAveiro = { lat: 40.729, lon: -8.649 };
+
+    expect(getTides(riaDeAveiro).tideSource.kind).toBe('model');
+  });
+});
+
 describe('away from the sea', () => {
   it.each([
     ['Brussels', 50.85, 4.35],
@@ -115,7 +140,13 @@ describe('away from the sea', () => {
     ['Lake Garda', 45.5, 10.6],
     ['Lake Michigan', 41.91, -87.62],
     ['Windermere', 54.36, -2.93],
-    ['the lake of Lacanau', 44.98, -1.12],
+    ['Philadelphia', 39.953, -75.165],
+    ['Pinhal Novo', 38.63, -8.91],
+    ['Wannsee', 52.438, 13.179],
+    ['Lake Geneva', 46.21, 6.16],
+    ['Lake Washington', 47.635, -122.276],
+    ['the lake of Lacanau', 44.98, -1.13],
+    ['the lake of Carcans, 4 km from the sea,', 45.068, -1.14],
   ])('%s is inland even with marine data', (_name, lat, lon) => {
     expect(getTides({ lat, lon })).toMatchObject({
       tideSource: { kind: 'inland' },
@@ -128,6 +159,12 @@ describe('away from the sea', () => {
 
     expect(getTides(getStationCoordinates(bordeaux)).tideSource.stationName).toBe('Bordeaux');
   });
+});
+
+it('classifies no starter beach as inland', () => {
+  const catalog = parseCatalog(readFileSync(CATALOG_URL));
+
+  expect(catalog.filter((beach) => classifyTideSite(beach).kind === 'inland')).toEqual([]);
 });
 
 it('returns a valid prediction anywhere, the poles and the antimeridian included', () => {

@@ -1,5 +1,6 @@
 import type { Coordinates } from '../../../common/schemas/coordinates.schema.js';
 import { LocalPlane } from './local-plane.js';
+import { isSea, type Mask } from './masks.js';
 
 const BEARING_COUNT = 24;
 const BEARINGS = Array.from({ length: BEARING_COUNT }, (_, index) => {
@@ -13,23 +14,29 @@ const OPEN_SEA_DISTANCE_KM = 60;
 /** A straight coast has open sea on half of its bearings; a wide bay has it on about this share. */
 const FULLY_EXPOSED_SHARE = 0.3;
 
-/** Counts the bearings on which `surface` occurs between `fromKm` and `toKm`. */
+const isLand: Mask = (lat, lon) => !isSea(lat, lon);
+
+/** Counts the bearings on which `mask` is set between `fromKm` and `toKm`. */
 function countBearingsWith(
-  surface: 'sea' | 'land',
+  mask: Mask,
   origin: Coordinates,
   [fromKm, toKm]: [number, number],
 ): number {
   const plane = new LocalPlane(origin);
   return BEARINGS.filter(({ east, north }) => {
     for (let km = fromKm; km <= toKm; km += STEP_KM) {
-      if (plane.isSeaAt(east * km, north * km) === (surface === 'sea')) return true;
+      if (plane.sampleMask(mask, east * km, north * km)) return true;
     }
     return false;
   }).length;
 }
 
+export function isMaskWithin(mask: Mask, origin: Coordinates, radiusKm: number): boolean {
+  return countBearingsWith(mask, origin, [0, radiusKm]) > 0;
+}
+
 export function isSeaWithin(origin: Coordinates, radiusKm: number): boolean {
-  return countBearingsWith('sea', origin, [0, radiusKm]) > 0;
+  return isMaskWithin(isSea, origin, radiusKm);
 }
 
 /**
@@ -37,6 +44,6 @@ export function isSeaWithin(origin: Coordinates, radiusKm: number): boolean {
  * bearings that meet no land. Land nearer than `shoreKm` is the point's own shore and is ignored.
  */
 export function measureExposure(origin: Coordinates, shoreKm: number): number {
-  const blockedCount = countBearingsWith('land', origin, [shoreKm, OPEN_SEA_DISTANCE_KM]);
+  const blockedCount = countBearingsWith(isLand, origin, [shoreKm, OPEN_SEA_DISTANCE_KM]);
   return Math.min((1 - blockedCount / BEARING_COUNT) / FULLY_EXPOSED_SHARE, 1);
 }

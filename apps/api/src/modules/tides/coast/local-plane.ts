@@ -1,5 +1,5 @@
 import type { Coordinates } from '../../../common/schemas/coordinates.schema.js';
-import { isSea } from './sea-mask.js';
+import type { Mask } from './masks.js';
 
 const KM_PER_DEGREE = 111.2;
 
@@ -19,8 +19,8 @@ export class LocalPlane {
     };
   }
 
-  isSeaAt(eastKm: number, northKm: number): boolean {
-    return isSea(
+  sampleMask(mask: Mask, eastKm: number, northKm: number): boolean {
+    return mask(
       this.origin.lat + northKm / KM_PER_DEGREE,
       this.origin.lon + eastKm / this.kmPerLongitudeDegree,
     );

@@ -1,6 +1,7 @@
 import FlatQueue from 'flatqueue';
 import type { Coordinates } from '../../../common/schemas/coordinates.schema.js';
 import { LocalPlane } from './local-plane.js';
+import { isEstuary, isSea, type Mask } from './masks.js';
 
 /** Land is costly, not impassable: gauges and map pins often lie on land cells of the mask. */
 const LAND_COST_FACTOR = 8;
@@ -18,9 +19,15 @@ const AXIS_KM = Float64Array.from(
     Math.sinh(AXIS_STRETCH),
 );
 
+const isTidalWater: Mask = (lat, lon) => isSea(lat, lon) || isEstuary(lat, lon);
+
 function sampleCostFactors(plane: LocalPlane): Uint8Array {
   return new Uint8Array(GRID_SIZE ** 2).map((_, node) =>
-    plane.isSeaAt(AXIS_KM[node % GRID_SIZE]!, AXIS_KM[Math.floor(node / GRID_SIZE)]!)
+    plane.sampleMask(
+      isTidalWater,
+      AXIS_KM[node % GRID_SIZE]!,
+      AXIS_KM[Math.floor(node / GRID_SIZE)]!,
+    )
       ? 1
       : LAND_COST_FACTOR,
   );

@@ -4,6 +4,7 @@ import { HOUR_MS } from '../../../common/time/durations.js';
 import {
   computeMeanRangeM,
   extendRange,
+  MIN_MEAN_RANGE_M,
   normalizeExtremes,
   type Extreme,
   type TideCurve,
@@ -50,6 +51,10 @@ export function predictExtremes(station: Station, range: TimeRange): Extreme[] {
 
 export function predictMeanRangeM(station: Station): number {
   return computeMeanRangeM(predictExtremes(station, MEAN_RANGE_PERIOD));
+}
+
+export function hasTide(station: Station): boolean {
+  return predictMeanRangeM(station) >= MIN_MEAN_RANGE_M;
 }
 
 export function predictStationCurve(station: Station, range: TimeRange): TideCurve {

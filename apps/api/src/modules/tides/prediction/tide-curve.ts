@@ -7,6 +7,9 @@ const MAX_RIPPLE_HEIGHT_M = 0.3;
 /** A diurnal tide rises for about 12.4 hours; a slower change is weather or a gap in the data. */
 const MAX_HALF_CYCLE_MS = 18 * HOUR_MS;
 
+/** A tide with a smaller mean range is negligible. */
+export const MIN_MEAN_RANGE_M = 0.15;
+
 export interface Level {
   timeMs: number;
   heightM: number;

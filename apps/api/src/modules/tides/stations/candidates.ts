@@ -18,6 +18,11 @@ const SHELTERED_LAG_MINUTES_PER_KM = 0.5;
 const EXPOSED_LAG_MINUTES_PER_KM = 2;
 const SAME_TIDE_CANDIDATE_COUNT = 6;
 const SAME_TIDE_LAG_MINUTES = 180;
+const MIN_COAST_GAUGE_EXPOSURE = 0.5;
+const MIN_COAST_GAUGE_COUNT = 3;
+const MIN_LAGOON_LAG_MINUTES = 30;
+/** Stations further apart in time have different tides; shelter does not explain their lag. */
+export const MAX_LAG_MINUTES = 120;
 
 export interface Candidate extends NearbyStation {
   exposure: number;
@@ -77,6 +82,20 @@ function dropDelayedCandidates(candidates: Candidate[]): Candidate[] {
   });
 }
 
+/**
+ * A fully sheltered gauge that trails every coast gauge is in a lagoon, even where those are too
+ * far away for `dropDelayedCandidates`: a tide that travels along the coast is later at some.
+ */
+function dropLagoonCandidates(candidates: Candidate[]): Candidate[] {
+  const coastGauges = candidates.filter(({ exposure }) => exposure >= MIN_COAST_GAUGE_EXPOSURE);
+  if (coastGauges.length < MIN_COAST_GAUGE_COUNT) return candidates;
+  const trailsCoastGauges = (station: Station) =>
+    coastGauges
+      .map((gauge) => computeLagMinutes(station, gauge.station))
+      .every((lagMinutes) => lagMinutes > MIN_LAGOON_LAG_MINUTES && lagMinutes <= MAX_LAG_MINUTES);
+  return candidates.filter(({ station, exposure }) => exposure > 0 || !trailsCoastGauges(station));
+}
+
 /** Returns the lowest-cost stations on the sea of `place`. */
 export function findCandidates(
   place: Coordinates,
@@ -95,6 +114,7 @@ export function findCandidates(
     })
     .filter(({ waterDistanceKm }) => waterDistanceKm <= MAX_WATER_DISTANCE_KM)
     .sort((first, second) => first.costKm - second.costKm);
-  const candidates = placeExposure === 1 ? dropDelayedCandidates(reachable) : reachable;
-  return candidates.slice(0, CANDIDATE_COUNT);
+  return placeExposure === 1
+    ? dropLagoonCandidates(dropDelayedCandidates(reachable).slice(0, CANDIDATE_COUNT))
+    : reachable.slice(0, CANDIDATE_COUNT);
 }

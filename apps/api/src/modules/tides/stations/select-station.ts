@@ -1,6 +1,11 @@
 import type { Coordinates } from '../../../common/schemas/coordinates.schema.js';
 import { measureExposure } from '../coast/exposure.js';
-import { dropSupersededRecords, findCandidates, type Candidate } from './candidates.js';
+import {
+  dropSupersededRecords,
+  findCandidates,
+  MAX_LAG_MINUTES,
+  type Candidate,
+} from './candidates.js';
 import type { NearbyStation } from './nearby-stations.js';
 import { computeLagMinutes } from './station-profile.js';
 
@@ -10,21 +15,33 @@ export const AT_GAUGE_DISTANCE_KM = 0.15;
 const PLACE_SHORE_KM = 0.6;
 
 // Fitted together with the constants of candidates.ts.
-const MAX_LAG_MINUTES = 120;
 const LATENESS_BIAS = 0.5;
 const ERROR_MINUTES_PER_LOG_COST = 15;
+const MAX_SHELTERED_EXPOSURE = 0.3;
+const COAST_TRAVEL_MINUTES_PER_KM = 1.5;
 
 const DISAGREEMENT_MINUTES = 45;
 const DISAGREEMENT_DISTANCE_RATIO = 1.5;
 
 export interface StationSelection extends NearbyStation {
   stationsDisagree: boolean;
+  /** The place faces the open sea, and the gauge has none on any bearing. */
+  isGaugeSheltered: boolean;
+}
+
+/** Whether shelter, rather than the tide's travel along the coast, can explain the lag. */
+function isDelayedByShelter(later: Candidate, earlier: Candidate, lagMinutes: number): boolean {
+  if (lagMinutes > MAX_LAG_MINUTES) return false;
+  const travelKm = earlier.waterDistanceKm - later.waterDistanceKm;
+  return (
+    later.exposure < MAX_SHELTERED_EXPOSURE || lagMinutes > COAST_TRAVEL_MINUTES_PER_KM * travelKm
+  );
 }
 
 /**
  * Estimates a candidate's timing error from its cost and from its lag against the other
  * candidates, weighted by inverse square cost. The tide reaches an open coast before the waters
- * behind it, so at an exposed place a late candidate is penalised more than an early one.
+ * behind it, so at an exposed place a lag due to shelter counts more against the later station.
  */
 function estimateErrorMinutes(
   candidate: Candidate,
@@ -35,7 +52,10 @@ function estimateErrorMinutes(
   let weightSum = 0;
   for (const other of candidates) {
     const lagMinutes = computeLagMinutes(candidate.station, other.station);
-    const bias = 1 + Math.sign(lagMinutes) * LATENESS_BIAS * placeExposure;
+    const [later, earlier] = lagMinutes > 0 ? [candidate, other] : [other, candidate];
+    const bias = isDelayedByShelter(later, earlier, Math.abs(lagMinutes))
+      ? 1 + Math.sign(lagMinutes) * LATENESS_BIAS * placeExposure
+      : 1;
     const weight = other.costKm ** -2;
     weightedLagSum += weight * bias * Math.min(Math.abs(lagMinutes), MAX_LAG_MINUTES);
     weightSum += weight;
@@ -62,7 +82,9 @@ export function selectStation(
   const records = dropSupersededRecords(nearby);
   const [nearest] = records;
   if (!nearest) return null;
-  if (nearest.distanceKm <= AT_GAUGE_DISTANCE_KM) return { ...nearest, stationsDisagree: false };
+  if (nearest.distanceKm <= AT_GAUGE_DISTANCE_KM) {
+    return { ...nearest, stationsDisagree: false, isGaugeSheltered: false };
+  }
 
   const placeExposure = measureExposure(place, PLACE_SHORE_KM);
   const candidates = findCandidates(place, placeExposure, records);
@@ -75,5 +97,6 @@ export function selectStation(
     station: best.station,
     distanceKm: best.distanceKm,
     stationsDisagree: hasDisagreement(best, nearby),
+    isGaugeSheltered: placeExposure === 1 && best.exposure === 0,
   };
 }

@@ -1,0 +1,3 @@
+import { loadPolygons, writeMask } from './write-mask.js';
+
+writeMask('sea', loadPolygons('seas'));
