@@ -1,14 +1,14 @@
 import { parseEnvironment } from './common/config/environment.js';
-import { DATABASE } from './common/database/database.js';
 import { createLogger } from './common/logging/logger.js';
+import { exitWithStartupError } from './common/startup-error.js';
 import { createApp } from './create-app.js';
-import { loadBundledData } from './modules/beaches/load-bundled-data.js';
+import { startServer } from './start-server.js';
 
-const environment = parseEnvironment(process.env);
-const logger = createLogger(environment);
+async function startProductionServer(): Promise<void> {
+  const environment = parseEnvironment(process.env);
+  const logger = createLogger(environment);
+  await startServer(await createApp({ environment, logger }), environment.PORT);
+  logger.info({ port: environment.PORT }, 'Server listening');
+}
 
-const app = await createApp({ environment, logger });
-await loadBundledData(app.get(DATABASE));
-app.enableShutdownHooks();
-await app.listen(environment.PORT);
-logger.info({ port: environment.PORT }, 'Server listening');
+await startProductionServer().catch(exitWithStartupError);

@@ -19,29 +19,33 @@ async function isReady(baseUrl: string): Promise<boolean> {
   return response?.ok ?? false;
 }
 
-/** Runs an entry point as a child process and waits until `/ready` succeeds. */
+export type EntryPath = 'src/main.ts' | 'dev/main.ts';
+
+/** Runs an entry point as a child process, by default on free ports, and pipes its stderr. */
+export async function spawnEntry(entryPath: EntryPath, variables: EnvironmentVariables) {
+  return spawn(process.execPath, ['--import', '@swc-node/register/esm-register', entryPath], {
+    cwd: new URL('../..', import.meta.url),
+    env: {
+      ...DEV_DEFAULTS,
+      PORT: String(await getPort()),
+      INBOX_WEB_PORT: String(await getPort()),
+      INBOX_SMTP_PORT: String(await getPort()),
+      RATE_LIMIT_PER_MINUTE: '1000000000',
+      SUBMISSION_LIMIT_PER_HOUR: '1000000000',
+      ...variables,
+    },
+    stdio: ['ignore', 'ignore', 'pipe'],
+  });
+}
+
+/** Runs an entry point and waits until `/ready` succeeds. */
 export async function startServerProcess(
-  entryPath: 'src/main.ts' | 'dev/main.ts',
+  entryPath: EntryPath,
   variables: EnvironmentVariables,
 ): Promise<ServerProcess> {
   const port = await getPort();
-  const child = spawn(
-    process.execPath,
-    ['--import', '@swc-node/register/esm-register', entryPath],
-    {
-      cwd: new URL('../..', import.meta.url),
-      env: {
-        ...DEV_DEFAULTS,
-        PORT: String(port),
-        INBOX_WEB_PORT: String(await getPort()),
-        INBOX_SMTP_PORT: String(await getPort()),
-        RATE_LIMIT_PER_MINUTE: '1000000000',
-        SUBMISSION_LIMIT_PER_HOUR: '1000000000',
-        ...variables,
-      },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  const child = await spawnEntry(entryPath, { PORT: String(port), ...variables });
+  child.stderr.pipe(process.stderr);
   const exited = once(child, 'exit');
   const baseUrl = `http://127.0.0.1:${port}`;
 

@@ -1,5 +1,6 @@
 import { Inject } from '@nestjs/common';
 import { z } from 'zod';
+import { StartupError } from '../startup-error.js';
 
 const positiveInteger = z.coerce.number().int().positive();
 const httpUrl = z.url({ protocol: /^https?$/ });
@@ -58,9 +59,11 @@ export const InjectEnvironment = () => Inject(ENVIRONMENT);
 /** Validates `variables`. An empty value counts as unset, as in a copied .env.example. */
 export function parseEnvironment(variables: EnvironmentVariables): Environment {
   const setVariables = Object.entries(variables).filter(([, value]) => value !== '');
-  const result = environmentSchema.safeParse(Object.fromEntries(setVariables));
+  const result = environmentSchema.safeParse(Object.fromEntries(setVariables), {
+    error: ({ input }) => (input === undefined ? 'Required' : undefined),
+  });
   if (!result.success) {
-    throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
+    throw new StartupError(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
   }
   return result.data;
 }
