@@ -29,7 +29,7 @@ export const searchColumns = {
 type SearchColumnName = keyof typeof searchColumns;
 export type SearchableTable = PgTable & Record<SearchColumnName, AnyPgColumn>;
 
-function buildPoint({ lat, lon }: Record<'lat' | 'lon', SQLWrapper | number>) {
+function buildPoint({ lat, lon }: Record<'lat' | 'lon', SQLWrapper>) {
   return sql`point(${lon}, ${lat})`;
 }
 
@@ -39,7 +39,7 @@ function buildPoint({ lat, lon }: Record<'lat' | 'lon', SQLWrapper | number>) {
  */
 export function selectNearestRows(
   table: SearchableTable,
-  { lat, lon }: Record<'lat' | 'lon', SQLWrapper | number>,
+  { lat, lon }: Record<'lat' | 'lon', SQLWrapper>,
   count: number,
 ): SQL {
   const pointLon = sql`${lon}::float8`;

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { coordinatesQuerySchema, type Coordinates } from '../schemas/coordinates.schema.js';
 import { createTextSchema } from '../schemas/text.schema.js';
 
-export const MAX_QUERY_LENGTH = 100;
+const MAX_QUERY_LENGTH = 100;
 
 export const searchParametersSchema = coordinatesQuerySchema
   .partial()

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
+import { BEACH_WORDS } from './search-text.js';
 import { searchWords } from './search.table.js';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
@@ -19,6 +20,23 @@ export function generateSingleEdits(word: string): string[] {
       ...ALPHABET.map((letter) => head + letter + tail),
     ];
   }).flat();
+}
+
+const BEACH_WORDS_BY_TYPO = new Map(
+  // The commonest words come first in the list, and last here, so that they win a shared typo.
+  [...BEACH_WORDS]
+    .reverse()
+    .flatMap((word) => generateSingleEdits(word).map((typo) => [typo, word] as const)),
+);
+
+/**
+ * Returns the query text with "beahc" spelled "beach", or undefined if `words` have no such typo.
+ * As a dictionary correction the word would be required, and would match thousands of rows.
+ */
+export function correctBeachWord(words: string[]): string | undefined {
+  if (words.some((word) => BEACH_WORDS.includes(word))) return undefined;
+  if (!words.some((word) => BEACH_WORDS_BY_TYPO.has(word))) return undefined;
+  return words.map((word) => BEACH_WORDS_BY_TYPO.get(word) ?? word).join(' ');
 }
 
 /** For each of `words`, the other dictionary words that are one edit away. */

@@ -26,7 +26,7 @@ export class TownsService {
         .select({ id, name, region, countryCode, lat, lon })
         .from(towns)
         .where(where)
-        .orderBy(...orderBy)
+        .orderBy(...orderBy, id)
         .limit(MAX_RESULT_COUNT),
     );
   }

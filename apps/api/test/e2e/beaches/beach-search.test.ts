@@ -56,6 +56,7 @@ describe('matching', () => {
     ['bodo', 'Mjelle'],
     ['tarifa', 'Playa de Los Lances'],
     ['guincho beach', 'Praia do Guincho'],
+    ['guincho beahc', 'Praia do Guincho'],
     ['guincho bea', 'Praia do Guincho'],
     ['Guincho, Portugal', 'Praia do Guincho'],
     ['bnodi', 'Bondi Beach'],
@@ -113,6 +114,10 @@ describe('ranking', () => {
 
   it('answers a generic word with the nearest matches', async () => {
     expect((await searchNames('praia', LISBON))[0]).toBe('Praia da Costa da Caparica');
+  });
+
+  it('answers a misspelt generic word like the correct one', async () => {
+    expect(await searchNames('priaa', LISBON)).toEqual(await searchNames('praia', LISBON));
   });
 
   it('answers a generic word with well-known matches when none is nearby', async () => {
