@@ -12,7 +12,7 @@ test('Requesting a sign-in link', async ({ page, context, t, launchApp, capture 
   await expect(emailField).toBeVisible();
   await capture('sign-in-form');
 
-  await emailField.fill('ana@example');
+  await emailField.fill('user@example');
   await submitButton.click();
   await expect(page.getByText(t('account.form.invalidEmail'))).toBeVisible();
   await capture('sign-in-invalid');

@@ -11,7 +11,7 @@ import { Banner } from '../ui/Banner';
 export const problemIcons = { offline: CloudOff, unavailable: CloudAlert };
 
 interface FreshnessBannerProps {
-  remote: Omit<RemoteData<unknown>, 'data'>;
+  remote: RemoteData<unknown>;
   issuedAt: string | null;
 }
 
