@@ -5,13 +5,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { getAgeMs, isStale } from '../../domain/comfort/staleness';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useNow } from '../../services/device/clockStore';
-import type { RemoteData } from '../../services/forecast/remoteData';
+import type { RemoteStatus } from '../../services/forecast/remoteData';
 import { Banner } from '../ui/Banner';
 
 export const problemIcons = { offline: CloudOff, unavailable: CloudAlert };
 
 interface FreshnessBannerProps {
-  remote: RemoteData<unknown>;
+  remote: RemoteStatus;
   issuedAt: string | null;
 }
 

@@ -4,12 +4,15 @@ import { hasRefreshFailed } from './cachedQuery';
 
 export type RemoteProblem = 'offline' | 'unavailable';
 
-/** With no `data` and no `problem`, the first request is under way. */
-export interface RemoteData<Data> {
-  data: Data | undefined;
+export interface RemoteStatus {
   problem: RemoteProblem | null;
   isFetching: boolean;
   retry: () => void;
+}
+
+/** With no `data` and no `problem`, the first request is under way. */
+export interface RemoteData<Data> extends RemoteStatus {
+  data: Data | undefined;
 }
 
 export function toRemoteData<Data extends object>(
