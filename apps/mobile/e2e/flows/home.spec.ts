@@ -1,6 +1,15 @@
+import type { Page } from '@playwright/test';
+
 import { expect, test } from '../support/fixtures';
 
 const FORECAST_REQUEST = /\/forecast\?lat=/;
+
+function selectGoodDay(page: Page) {
+  return page
+    .getByRole('radio', { name: /Good window/ })
+    .first()
+    .click();
+}
 
 test('acceptance check 7: the cached plan stays on screen offline, labelled stale', async ({
   page,
@@ -8,10 +17,7 @@ test('acceptance check 7: the cached plan stays on screen offline, labelled stal
   launchApp,
 }) => {
   await launchApp();
-  await page
-    .getByRole('radio', { name: /Good window/ })
-    .first()
-    .click();
+  await selectGoodDay(page);
   await context.setOffline(true);
   await expect(page.getByText(/^Offline · Stale · Updated/)).toBeVisible();
   await expect(page.getByText('Leave at', { exact: true })).toBeVisible();
@@ -22,10 +28,7 @@ test('a restart shows the cached plan while the server does not answer', async (
   launchApp,
 }) => {
   await launchApp();
-  await page
-    .getByRole('radio', { name: /Good window/ })
-    .first()
-    .click();
+  await selectGoodDay(page);
   await page.route(FORECAST_REQUEST, () => undefined);
   await page.reload();
   await expect(page.getByText('Leave at', { exact: true })).toBeVisible();
@@ -43,10 +46,7 @@ test('a day without a window leads to a day with one', async ({ page, launchApp 
 
 test('"Add to calendar" gives an iCalendar file', async ({ page, launchApp }) => {
   await launchApp();
-  await page
-    .getByRole('radio', { name: /Good window/ })
-    .first()
-    .click();
+  await selectGoodDay(page);
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Add to calendar' }).click();
   expect((await download).suggestedFilename()).toMatch(/^sandglass-\d{4}-\d\d-\d\d\.ics$/);
