@@ -6,7 +6,7 @@ import type { SearchableTable } from './search-columns.js';
 import { SEARCH_PLANNERS, type SearchPlan, type SearchPlanName } from './search-plans.js';
 import { parseSearchQuery, type SearchQuery } from './search-query.js';
 import { createSearchValues, formatCorrectedFilter, type SearchValues } from './search-values.js';
-import { correctBeachWord, findCorrections } from './spelling.js';
+import { correctBeachWord, SpellingDictionary } from './spelling.js';
 
 /** A running server shows an import's beaches after this delay at most. */
 const SEARCH_CACHE_TTL_MS = 60_000;
@@ -34,14 +34,17 @@ export class NameSearch<Row> {
     ttl: SEARCH_CACHE_TTL_MS,
   });
   private readonly statements = new Map<string, Statement<Row>>();
+  private readonly dictionary: SpellingDictionary;
 
   constructor(
-    private readonly database: Database,
+    database: Database,
     private readonly table: SearchableTable,
     private readonly buildSelect: (plan: SearchPlan) => {
       prepare: (name: string) => Statement<Row>;
     },
-  ) {}
+  ) {
+    this.dictionary = new SpellingDictionary(database);
+  }
 
   async findRows(text: string, position?: Coordinates): Promise<Row[]> {
     const cacheKey = `${position?.lat},${position?.lon},${text}`;
@@ -70,7 +73,7 @@ export class NameSearch<Row> {
     yield* listPrefixSteps(query);
     const correctedText = correctBeachWord(query.words);
     if (correctedText) yield* listPrefixSteps(parseSearchQuery(correctedText));
-    const corrections = await findCorrections(this.database, query.requiredWords);
+    const corrections = await this.dictionary.findCorrections(query.requiredWords);
     if (corrections.flat().length > 0) {
       const filter = formatCorrectedFilter(query.requiredWords, corrections);
       yield { planName: 'corrected', values: { filter } };
