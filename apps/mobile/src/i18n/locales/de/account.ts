@@ -113,7 +113,7 @@ export const account = {
     action: 'Konto löschen',
     title: 'Dein Konto löschen?',
     message:
-      'Deine Orte, Reisen, geteilten Pläne und Rückmeldungen werden überall gelöscht. Das lässt sich nicht rückgängig machen.',
+      'Deine Orte, Reisen, geteilten Pläne und dein Feedback werden überall gelöscht. Das lässt sich nicht rückgängig machen.',
     failed: 'Wir konnten dein Konto nicht löschen. Prüfe deine Verbindung.',
     signInRequired: 'Melde dich neu an, um dein Konto zu löschen.',
     done: 'Dein Konto wurde gelöscht.',

@@ -57,10 +57,10 @@ export const forecast = {
   },
   source: {
     button: 'Quelle',
-    title: 'Quelle und Verlässlichkeit',
+    title: 'Quelle und Zuverlässigkeit',
     forDate: 'Für {{date}}',
     leadTime: {
-      high: 'Bis 48 Stunden im Voraus sind Vorhersagen am verlässlichsten.',
+      high: 'Bis 48 Stunden im Voraus sind Vorhersagen am zuverlässigsten.',
       medium: 'Zwei bis fünf Tage im Voraus können sich Details noch ändern.',
       low: 'Mehr als fünf Tage im Voraus ist das nur ein Trend.',
       unknown: 'Für diesen Tag reicht die Vorhersage nicht für eine Einschätzung.',

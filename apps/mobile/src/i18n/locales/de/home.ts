@@ -21,7 +21,7 @@ export const home = {
       strong: '{{temperature}} und kräftiger Wind.',
     },
     goodUntil: 'Es bleibt gut bis {{time}}.',
-    partial: 'Du planst {{stay}}, aber nur {{duration}} lässt der Tag zu.',
+    partial: 'Du planst {{stay}}, der Tag lässt aber nur {{duration}} zu.',
     partialEnd: 'Ab {{time}}: {{reason}}',
     unchecked: 'Nicht geprüft: {{factor}}',
   },
@@ -65,7 +65,7 @@ export const home = {
   },
   noData: {
     title: 'Die geprüften Wetterdaten decken dieses Zeitfenster nicht ab',
-    forecast: 'In der Vorhersage fehlen einige Stunden, deshalb gibt es noch keine Abfahrtszeit.',
+    forecast: 'In der Vorhersage fehlen einige Stunden, deshalb gibt es noch keine Startzeit.',
     tide: 'Deine Routine hängt von den Gezeiten ab, und dazu fehlen gerade die Daten.',
     arrival: 'Vorhersage ab {{date}}',
     beyondForecast:
@@ -89,7 +89,7 @@ export const home = {
     maxRainPct: '{{amount}} Regenrisiko erlauben',
     stayMin: '{{amount}} bleiben',
     tidePref: 'Jeden Wasserstand erlauben',
-    earliestLeaveTime: 'Schon um {{time}} losfahren',
+    earliestLeaveTime: 'Schon um {{time}} losgehen',
     latestHomeTime: 'Bis {{time}} zu Hause sein',
   },
   now: {
@@ -108,6 +108,7 @@ export const home = {
     polarDay: 'Mitternachtssonne',
     suitable: 'Passt zu deiner Routine',
     tideHeight: 'Pegel {{height}}',
+    suitableHours_zero: 'Keine Stunde passt zu deiner Routine.',
     suitableHours_one: '{{count}} Stunde passt zu deiner Routine.',
     suitableHours_other: '{{count}} Stunden passen zu deiner Routine.',
   },
@@ -122,7 +123,7 @@ export const home = {
     directions: 'Route',
     directionsFailed: 'Es konnte keine Karten-App geöffnet werden.',
     addToCalendar: 'Zum Kalender hinzufügen',
-    calendarFailed: 'Die Kalenderdatei konnte nicht geteilt werden. Versuche es noch einmal.',
+    calendarFailed: 'Die Kalenderdatei konnte nicht geteilt werden. Versuch es noch einmal.',
     calendarTitle: 'Strand: {{name}}',
     calendarDescription: 'Los um {{leaveTime}}, am Strand {{range}}, zu Hause um {{homeTime}}.',
   },

@@ -23,7 +23,7 @@ export const legal = {
     builtIn: 'In der App',
     usage: {
       beaches: 'Strände und Küsten',
-      towns: 'Orte',
+      towns: 'Ortschaften',
       tides: 'Pegel',
       maps: 'Karten',
       countries: 'Ländernamen',

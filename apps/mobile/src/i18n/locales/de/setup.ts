@@ -10,7 +10,7 @@ export const setup = {
     wellKnown: 'Bekannte Strände',
     nearby: 'Strände in deiner Nähe',
     beaches: 'Strände',
-    towns: 'Orte, zum Öffnen auf der Karte',
+    towns: 'Ortschaften auf der Karte öffnen',
     empty: {
       title: 'Kein Strand gefunden',
       message: 'Versuch es mit dem nächsten Ort oder wähle deinen Platz auf der Karte.',

@@ -10,7 +10,8 @@ export const sharing = {
   },
   title: 'Geteilter Plan',
   subtitle: 'Geteilter Plan · {{date}}',
-  datePassed: 'Der geteilte Tag ist vorbei. Hier sind die nächsten Tage mit derselben Routine.',
+  datePassed:
+    'Das Datum dieses Plans ist vorbei. Hier sind die nächsten Tage mit derselben Routine.',
   routine: 'Die Routine hinter diesem Plan',
   limits: 'Persönliche Grenzen',
   travelNote:

@@ -46,7 +46,7 @@ export const trips = {
     startDate: 'Erster Tag',
     endDate: 'Letzter Tag',
     datesPassed: 'Diese Tage sind vorbei',
-    checkDates: 'Prüfe die Daten',
+    checkDates: 'Prüfe die Reisedaten',
     save: 'Reise speichern',
     error: {
       endBeforeStart: 'Der letzte Tag darf nicht vor dem ersten liegen.',

@@ -108,7 +108,7 @@ export const weather = {
     tooGusty: 'Zu böig',
     wavesTooHigh: 'Wellen zu hoch',
     wrongWindDirection: 'Falsche Windrichtung',
-    leaveTooEarly: 'Zu früh zum Losfahren',
+    leaveTooEarly: 'Zu früh zum Losgehen',
     homeTooLate: 'Zu spät zu Hause',
   },
   confidence: {
@@ -133,7 +133,7 @@ export const weather = {
     unavailable: {
       title: 'Die Vorhersage wurde nicht geladen',
       message:
-        'Der Wetterdienst antwortet nicht. Dein Strand und deine Routine sind gespeichert; versuche es gleich noch einmal.',
+        'Der Wetterdienst antwortet nicht. Dein Strand und deine Routine sind gespeichert; versuch es gleich noch einmal.',
     },
   },
   beachTime: 'Alle Zeiten gelten am Strand, dort ist es {{time}}.',

@@ -106,6 +106,7 @@ export const home = {
     polarDay: 'Midnight sun',
     suitable: 'Suits your routine',
     tideHeight: 'Tide {{height}}',
+    suitableHours_zero: 'No hour suits your routine.',
     suitableHours_one: '{{count}} hour suits your routine.',
     suitableHours_other: '{{count}} hours suit your routine.',
   },

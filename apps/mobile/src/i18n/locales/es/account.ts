@@ -38,7 +38,7 @@ export const account = {
   },
   verifying: {
     title: 'Iniciando sesión',
-    message: 'Estamos comprobando el enlace y trayendo tus playas.',
+    message: 'Estamos comprobando el enlace y recuperando tus playas.',
     done: 'Sesión iniciada como {{email}}',
   },
   verifyFailed: {
@@ -84,7 +84,7 @@ export const account = {
     },
     waiting_one: '{{count}} cambio espera en este móvil',
     waiting_other: '{{count}} cambios esperan en este móvil',
-    notRestored: 'Aún no hemos podido traer los lugares de tu cuenta.',
+    notRestored: 'Aún no hemos podido recuperar los lugares de tu cuenta.',
     storageFailed: 'El móvil no ha podido guardar el último cambio. Libera algo de espacio.',
     review: 'Revisar',
   },

@@ -58,7 +58,7 @@ export const forecast = {
   },
   source: {
     button: 'Fuente',
-    title: 'Fuente y confianza',
+    title: 'Fuente y fiabilidad',
     forDate: 'Para el {{date}}',
     leadTime: {
       high: 'Hasta 48 horas, las previsiones son más fiables.',

@@ -65,12 +65,12 @@ export const home = {
     title: 'La previsión consultada no cubre esta franja',
     forecast: 'Faltan algunas horas en la previsión, así que aún no hay hora de salida.',
     tide: 'Tu rutina depende de la marea y ahora mismo no hay datos de marea.',
-    arrival: 'La previsión llega: {{date}}',
+    arrival: 'La previsión llega el {{date}}',
     beyondForecast:
       'Aún es pronto para tener previsión de este día. Las mareas y las horas de luz ya se conocen.',
   },
   alternative: {
-    goodDay: '{{day}} sí se puede',
+    goodDay: '{{day}} es buen día',
     nextGoodDay: 'Tu próximo buen día aquí',
     earlierGoodDay: 'Un buen día aquí, un poco antes',
     place: 'Ese día, {{name}} va bien',
@@ -106,6 +106,7 @@ export const home = {
     polarDay: 'Sol de medianoche',
     suitable: 'Encaja con tu rutina',
     tideHeight: 'Marea {{height}}',
+    suitableHours_zero: 'Ninguna hora encaja con tu rutina.',
     suitableHours_one: '{{count}} hora encaja con tu rutina.',
     suitableHours_other: '{{count}} horas encajan con tu rutina.',
   },

@@ -14,7 +14,7 @@ export const places = {
   },
   rename: {
     action: 'Cambiar nombre',
-    title: '¿Cómo la llamas?',
+    title: '¿Cómo lo llamas?',
     message: 'El nombre aparece en tus recordatorios y en los planes que compartes.',
     label: 'Nombre',
     error: {

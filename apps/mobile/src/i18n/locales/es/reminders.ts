@@ -4,18 +4,18 @@ export const reminders = {
     title: 'Sal a las {{time}} hacia {{place}}',
     body: 'En la arena: {{timeRange}}.',
     partialBody: 'En la arena: {{timeRange}}, menos tiempo del habitual.',
-    channel: 'Avisos de salida',
+    channel: 'Recordatorios de salida',
     beachTime: 'Las horas son las de la playa.',
   },
   status: {
-    scheduled: 'Aviso a las {{time}}',
-    scheduledDayBefore: 'Aviso el día anterior a las {{time}}',
+    scheduled: 'Recordatorio a las {{time}}',
+    scheduledDayBefore: 'Recordatorio el día anterior a las {{time}}',
     fired: 'Te avisamos a las {{time}}',
-    waiting: 'Aviso a la espera de una franja',
-    otherDate: 'Tu aviso es para el {{date}}',
+    waiting: 'Recordatorio a la espera de una franja',
+    otherDate: 'Tu recordatorio es para el {{date}}',
     denied: 'Activa las notificaciones en los ajustes del sistema',
     needsPermission: 'Permite las notificaciones para que este móvil te avise',
-    failed: 'No se ha podido programar el aviso',
+    failed: 'No se ha podido programar el recordatorio',
   },
   action: {
     show: 'Ver',
@@ -33,13 +33,13 @@ export const reminders = {
       label: 'Permitidas',
       title: 'Las notificaciones están permitidas',
       message:
-        'Sandglass solo te avisa cuando es hora de salir. El aviso se ajusta a la previsión.',
+        'Sandglass solo te avisa cuando es hora de salir. El recordatorio se ajusta a la previsión.',
     },
     denied: {
       label: 'Desactivadas',
       title: 'Las notificaciones están desactivadas',
       message:
-        'Los avisos no sonarán hasta que actives las notificaciones en los ajustes del sistema.',
+        'Los recordatorios no sonarán hasta que actives las notificaciones en los ajustes del sistema.',
     },
     undetermined: {
       label: 'Sin configurar',
@@ -48,7 +48,7 @@ export const reminders = {
     },
     unsupported: {
       label: 'No disponibles',
-      title: 'Los avisos no están disponibles',
+      title: 'Los recordatorios no están disponibles',
       message:
         'Este dispositivo no puede mostrar notificaciones. Tu hora de salida está siempre en Inicio.',
     },
@@ -57,14 +57,14 @@ export const reminders = {
   openSettings: 'Abrir ajustes del sistema',
   exactAlarm: {
     title: 'Sonar a la hora exacta',
-    subtitle: 'Permite «Alarmas y recordatorios» o Android podría retrasar los avisos.',
+    subtitle: 'Permite «Alarmas y recordatorios» o Android podría retrasarlos.',
     hint: 'Permite «Alarmas y recordatorios» para que suene puntual',
   },
   list: {
-    title: 'Tus avisos',
-    emptyTitle: 'Aún no hay avisos',
+    title: 'Tus recordatorios',
+    emptyTitle: 'Aún no hay recordatorios',
     emptyMessage: 'Toca la campana junto a la hora de salida, en Inicio.',
-    turnOff: 'Desactivar el aviso de {{place}}',
-    turnedOff: 'Aviso desactivado',
+    turnOff: 'Desactivar el recordatorio de {{place}}',
+    turnedOff: 'Recordatorio desactivado',
   },
 };

@@ -10,7 +10,8 @@ export const sharing = {
   },
   title: 'Plan compartido',
   subtitle: 'Plan compartido · {{date}}',
-  datePassed: 'El día compartido ya ha pasado. Estos son los próximos días, con la misma rutina.',
+  datePassed:
+    'La fecha de este plan ya ha pasado. Estos son los próximos días, con la misma rutina.',
   routine: 'La rutina de este plan',
   limits: 'Límites personales',
   travelNote: 'La hora de salida cuenta con {{duration}} de trayecto. Indica el tuyo al guardar.',
@@ -28,7 +29,7 @@ export const sharing = {
         'Puede que el enlace esté incompleto o que el plan se haya eliminado. Pide uno nuevo.',
     },
     offline: {
-      title: 'Estás sin conexión',
+      title: 'No tienes conexión',
       message: 'El plan se abrirá en cuanto recuperes la conexión.',
     },
     unavailable: {

@@ -2,7 +2,7 @@ export const welcome = {
   skip: 'Omitir',
   next: 'Siguiente',
   continue: 'Continuar',
-  signIn: 'Entrar',
+  signIn: 'Iniciar sesión',
   progress: 'Paso {{step}} de {{total}}',
   leaveTime: {
     title: 'Descubre cuándo salir hacia la playa',
@@ -12,7 +12,7 @@ export const welcome = {
   },
   routine: {
     title: 'Tu marea y el tiempo que te gusta',
-    message: '¿Charcos en bajamar o viento para el kite? Di qué es un buen día en cada playa.',
+    message: '¿Charcas en bajamar o viento para el kite? Di qué es un buen día en cada playa.',
   },
   timeline: {
     title: 'Entiende por qué, hora a hora',
@@ -20,7 +20,7 @@ export const welcome = {
   },
   reminder: {
     title: 'Recibe un aviso a la hora de salir',
-    message: 'Toca la campana y sigue con tu mañana. El aviso se ajusta a la previsión.',
+    message: 'Toca la campana y sigue con tu mañana. El recordatorio se ajusta a la previsión.',
     cardTitle: 'Hora de coger la toalla',
   },
 };

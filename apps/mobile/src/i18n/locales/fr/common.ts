@@ -51,6 +51,6 @@ export const common = {
     title: 'Abandonner les modifications\u00A0?',
     message: 'Votre saisie n’a pas été enregistrée.',
     confirm: 'Abandonner',
-    cancel: 'Continuer',
+    cancel: 'Poursuivre la saisie',
   },
 };

@@ -58,7 +58,7 @@ export const forecast = {
   source: {
     button: 'Source',
     title: 'Source et fiabilité',
-    forDate: 'Pour {{date}}',
+    forDate: 'Pour le {{date}}',
     leadTime: {
       high: 'À moins de 48 heures, les prévisions sont les plus fiables.',
       medium: 'Entre deux et cinq jours, les détails peuvent encore changer.',

@@ -1,5 +1,5 @@
 export const home = {
-  editRoutine: 'Modifier mes habitudes',
+  editRoutine: 'Modifier la routine',
   dates: 'Choisir un jour',
   plan: {
     perfect: 'Moment idéal',
@@ -66,20 +66,20 @@ export const home = {
   noData: {
     title: 'La météo consultée ne couvre pas ce créneau',
     forecast: 'Il manque des heures dans les prévisions\u00A0: pas encore d’heure de départ.',
-    tide: 'Vos habitudes dépendent de la marée, dont les données sont indisponibles pour le moment.',
-    arrival: 'Prévisions dès\u00A0: {{date}}',
+    tide: 'Votre routine dépend de la marée, dont les données sont indisponibles pour le moment.',
+    arrival: 'Prévisions dès le {{date}}',
     beyondForecast:
       'Ce jour est trop lointain pour des prévisions. Ses marées et ses heures de jour sont déjà connues.',
   },
   alternative: {
     goodDay: '{{day}}, c’est bon',
-    nextGoodDay: 'Votre prochain bon jour ici',
-    earlierGoodDay: 'Un bon jour ici, plus tôt',
+    nextGoodDay: 'Votre prochain jour favorable ici',
+    earlierGoodDay: 'Un jour favorable ici, plus tôt',
     place: 'Ce jour-là, {{name}} convient',
     placeDetail: '{{temperature}}, vent de {{wind}}',
-    changeDetail: 'Un geste modifie vos habitudes',
-    changed: 'Habitudes mises à jour',
-    editDetail: 'Voyez quelles limites donnent de bons jours',
+    changeDetail: 'Un geste modifie votre routine',
+    changed: 'Routine mise à jour',
+    editDetail: 'Voyez quelles limites donnent des jours favorables',
   },
   change: {
     tempMinC: 'Accepter {{amount}} de moins',
@@ -106,10 +106,11 @@ export const home = {
     sunrise: 'Lever du soleil à {{time}}.',
     sunset: 'Coucher du soleil à {{time}}.',
     polarDay: 'Soleil de minuit',
-    suitable: 'Convient à vos habitudes',
+    suitable: 'Convient à votre routine',
     tideHeight: 'Marée {{height}}',
-    suitableHours_one: '{{count}} heure convient à vos habitudes.',
-    suitableHours_other: '{{count}} heures conviennent à vos habitudes.',
+    suitableHours_zero: 'Aucune heure ne convient à votre routine.',
+    suitableHours_one: '{{count}} heure convient à votre routine.',
+    suitableHours_other: '{{count}} heures conviennent à votre routine.',
   },
   conditions: {
     visit: 'Pendant votre visite',
@@ -120,7 +121,7 @@ export const home = {
     homeAt: 'Retour à la maison',
     laterWindow: 'Plus tard\u00A0: départ à {{time}}',
     directions: 'Itinéraire',
-    directionsFailed: 'Aucune app de cartes n’a pu être ouverte.',
+    directionsFailed: 'Aucune appli de cartes n’a pu être ouverte.',
     addToCalendar: 'Ajouter au calendrier',
     calendarFailed: 'Le fichier de calendrier n’a pas pu être partagé. Réessayez.',
     calendarTitle: 'Plage\u00A0: {{name}}',

@@ -26,9 +26,8 @@ export const places = {
   delete: {
     action: 'Supprimer le lieu',
     title: 'Supprimer {{name}}\u00A0?',
-    message: 'Vos habitudes et votre rappel pour ce lieu seront aussi supprimés.',
-    messageWithTrips_one: 'Vos habitudes, votre rappel et {{count}} voyage seront aussi supprimés.',
-    messageWithTrips_other:
-      'Vos habitudes, votre rappel et {{count}} voyages seront aussi supprimés.',
+    message: 'Sa routine et son rappel seront aussi supprimés.',
+    messageWithTrips_one: 'Sa routine, son rappel et {{count}} voyage seront aussi supprimés.',
+    messageWithTrips_other: 'Sa routine, son rappel et {{count}} voyages seront aussi supprimés.',
   },
 };

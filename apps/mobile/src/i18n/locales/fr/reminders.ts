@@ -12,9 +12,9 @@ export const reminders = {
     scheduledDayBefore: 'Rappel la veille à {{time}}',
     fired: 'Rappel envoyé à {{time}}',
     waiting: 'Rappel en attente d’un créneau',
-    otherDate: 'Votre rappel est prévu pour {{date}}',
+    otherDate: 'Votre rappel est prévu pour le {{date}}',
     denied: 'Activez les notifications dans les réglages du système',
-    needsPermission: 'Autorisez les notifications pour être averti sur ce téléphone',
+    needsPermission: 'Autorisez les notifications pour recevoir vos rappels sur ce téléphone',
     failed: 'Le rappel n’a pas pu être programmé',
   },
   action: {

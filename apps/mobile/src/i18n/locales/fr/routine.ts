@@ -66,9 +66,9 @@ export const routine = {
     homeBeforeLeave: 'Choisissez une heure après votre départ.',
   },
   preview: {
-    goodDays_one: '{{count}} bon jour cette semaine',
-    goodDays_other: '{{count}} bons jours cette semaine',
-    noGoodDay: 'Aucun bon jour cette semaine',
+    goodDays_one: '{{count}} jour favorable cette semaine',
+    goodDays_other: '{{count}} jours favorables cette semaine',
+    noGoodDay: 'Aucun jour favorable cette semaine',
     day: '{{day}}\u00A0: {{status}}',
     loading: 'Analyse de la semaine…',
     invalid: 'Vérifiez vos valeurs pour voir la semaine',

@@ -10,8 +10,8 @@ export const sharing = {
   },
   title: 'Sortie partagée',
   subtitle: 'Sortie partagée · {{date}}',
-  datePassed: 'Le jour partagé est passé. Voici les jours à venir, avec les mêmes habitudes.',
-  routine: 'Les habitudes de cette sortie',
+  datePassed: 'La date de cette sortie est passée. Voici les jours à venir, avec la même routine.',
+  routine: 'La routine de cette sortie',
   limits: 'Limites personnelles',
   travelNote:
     'L’heure de départ prévoit {{duration}} de trajet. Indiquez le vôtre en enregistrant.',

@@ -12,9 +12,9 @@ export const trips = {
   countdown_one: 'Dans {{count}} jour',
   countdown_other: 'Dans {{count}} jours',
   outlook: {
-    goodDays_one: '{{count}} bon jour dans les prévisions',
-    goodDays_other: '{{count}} bons jours dans les prévisions',
-    noGoodDay: 'Aucun bon jour prévu pour l’instant',
+    goodDays_one: '{{count}} jour favorable prévu',
+    goodDays_other: '{{count}} jours favorables prévus',
+    noGoodDay: 'Aucun jour favorable prévu pour l’instant',
     laterDays_one: '{{count}} autre jour n’a pas encore de prévisions.',
     laterDays_other: '{{count}} autres jours n’ont pas encore de prévisions.',
     knownAlready: 'Les marées et les heures de jour sont déjà connues.',
@@ -30,7 +30,7 @@ export const trips = {
       message: 'Avec le lever et le coucher du soleil de chaque jour.',
     },
     forecast: {
-      title: 'Vos bons jours, une semaine avant',
+      title: 'Les jours favorables, une semaine avant',
       message: 'Une heure de départ dès l’arrivée des prévisions.',
     },
   },
@@ -57,7 +57,7 @@ export const trips = {
   delete: {
     action: 'Supprimer le voyage',
     title: 'Supprimer ce voyage\u00A0?',
-    message: 'La plage et vos habitudes restent enregistrées.',
+    message: 'La plage et sa routine restent enregistrées.',
   },
   missing: {
     title: 'Ce voyage n’est plus enregistré',

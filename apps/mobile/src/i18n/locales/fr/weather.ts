@@ -133,7 +133,7 @@ export const weather = {
     unavailable: {
       title: 'Les prévisions n’ont pas pu être chargées',
       message:
-        'Le service météo ne répond pas. Votre plage et vos habitudes sont enregistrées\u00A0; réessayez dans un instant.',
+        'Le service météo ne répond pas. Votre plage et votre routine sont enregistrées\u00A0; réessayez dans un instant.',
     },
   },
   beachTime: 'Les heures sont celles de la plage, où il est {{time}}.',

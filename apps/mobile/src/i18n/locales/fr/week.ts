@@ -18,7 +18,7 @@ export const week = {
   missing_other: 'Pas encore de prévisions pour {{count}} lieux',
   localToday: 'Là où nous sommes {{date}}',
   localTimes: 'Les heures sont celles de chaque plage.',
-  goodDays_one: '{{count}} bon jour',
-  goodDays_other: '{{count}} bons jours',
-  noGoodDay: 'Aucun bon jour',
+  goodDays_one: '{{count}} jour favorable',
+  goodDays_other: '{{count}} jours favorables',
+  noGoodDay: 'Aucun jour favorable',
 };

@@ -17,7 +17,8 @@ export const welcome = {
   },
   timeline: {
     title: 'Voyez pourquoi, heure par heure',
-    message: 'Votre créneau, c’est quand tout s’aligne. Sinon, vous voyez le prochain bon jour.',
+    message:
+      'Votre créneau, c’est quand tout s’aligne. Sinon, vous voyez le prochain jour favorable.',
   },
   reminder: {
     title: 'Un rappel quand il est temps de partir',

@@ -61,7 +61,7 @@ export const forecast = {
     forDate: 'Para {{date}}',
     leadTime: {
       high: 'Até 48 horas, as previsões são mais fiáveis.',
-      medium: 'A dois a cinco dias, os pormenores ainda podem mudar.',
+      medium: 'Com dois a cinco dias de antecedência, os pormenores ainda podem mudar.',
       low: 'A mais de cinco dias, é apenas uma tendência.',
       unknown: 'Não há previsão suficiente para avaliar este dia.',
     },

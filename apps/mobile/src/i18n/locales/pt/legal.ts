@@ -42,11 +42,11 @@ export const legal = {
     },
     account: {
       title: 'Com uma conta',
-      body: 'Para manter a tua conta, guardamos o teu e-mail, locais, rotinas, viagens e lembretes até os eliminares. Os links de acesso passam pelo nosso serviço de e-mail e expiram em 15 minutos. Uma sessão termina após um ano sem uso.',
+      body: 'Para manter a tua conta, guardamos o teu e-mail, locais, rotinas, viagens e lembretes até os eliminares. As ligações de acesso passam pelo nosso serviço de e-mail e expiram em 15 minutos. Uma sessão termina após um ano sem uso.',
     },
     sharing: {
       title: 'Planos partilhados e comentários',
-      body: 'Quem tiver o link de um plano vê o local, a rotina e a data, mas não quem o partilhou. Estes dados são apagados após 30 dias. Os comentários ficam guardados sem prazo, com a versão da app e, se tiveres sessão iniciada, ligados à tua conta.',
+      body: 'Quem tiver a ligação de um plano vê o local, a rotina e a data, mas não quem o partilhou. Estes dados são apagados após 30 dias. Os comentários ficam guardados sem prazo, com a versão da app e, se tiveres sessão iniciada, ligados à tua conta.',
     },
     logs: {
       title: 'Registos do servidor',

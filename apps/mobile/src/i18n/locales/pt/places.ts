@@ -20,7 +20,7 @@ export const places = {
     error: {
       required: 'Escreve um nome.',
       tooLong: 'Usa no máximo {{max}} caracteres.',
-      invalidCharacter: 'O nome tem um carácter que não pode ser guardado.',
+      invalidCharacter: 'O nome tem um caráter que não pode ser guardado.',
     },
   },
   delete: {

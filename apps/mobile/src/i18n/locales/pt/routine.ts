@@ -72,11 +72,11 @@ export const routine = {
     day: '{{day}}: {{status}}',
     loading: 'A ver esta semana…',
     invalid: 'Revê os valores para ver a semana',
-    offline: 'Sem pré-visualização offline',
+    offline: 'Sem ligação para pré-visualizar',
     unavailable: 'De momento, sem previsão para mostrar',
   },
   missing: {
     title: 'Esta praia já não está guardada',
-    message: 'Pode ter sido apagada noutro telemóvel.',
+    message: 'Pode ter sido eliminada noutro telemóvel.',
   },
 };

@@ -16,9 +16,9 @@ export const setup = {
       message: 'Experimenta o nome da localidade mais próxima ou escolhe o sítio no mapa.',
     },
     offline: {
-      title: 'Estás offline',
+      title: 'Estás sem ligação',
       message:
-        'Para encontrar uma praia é preciso ligação. Os resultados aparecem quando voltares a estar online.',
+        'Para encontrar uma praia é preciso acesso à internet. Os resultados aparecem quando voltares a ter ligação.',
     },
     unavailable: {
       title: 'A pesquisa falhou',
@@ -45,9 +45,10 @@ export const setup = {
     unavailable: 'Os dados deste local não carregaram, por isso ainda não pode ser guardado.',
   },
   link: {
-    invalidValues: 'Alguns valores do link não eram válidos e foram ignorados.',
-    chooseBeach: 'A rotina do link está pronta. Escolhe uma praia para ela.',
-    checkTravel: 'Preenchido a partir de um link. Indica o teu tempo de viagem antes de guardar.',
+    invalidValues: 'Alguns valores da ligação não eram válidos e foram ignorados.',
+    chooseBeach: 'A rotina da ligação está pronta. Escolhe uma praia para ela.',
+    checkTravel:
+      'Preenchido a partir de uma ligação. Indica o teu tempo de viagem antes de guardar.',
   },
   limit: {
     title: 'Adicionar uma praia',
@@ -59,13 +60,13 @@ export const setup = {
     replaceHint: 'Nada muda até guardares a nova',
     full: {
       title: 'Tens {{max}} locais',
-      message: 'É o máximo que uma conta pode guardar. Apaga um para dar lugar a uma nova praia.',
+      message: 'É o máximo que uma conta pode guardar. Elimina um para dar lugar a uma nova praia.',
     },
-    reached: 'Não tens espaço para outro local. Apaga um primeiro.',
+    reached: 'Não tens espaço para outro local. Elimina um primeiro.',
   },
   replace: {
     title: 'Substituir {{name}}?',
-    message: 'A rotina e o lembrete serão apagados, e {{newName}} fica no seu lugar.',
+    message: 'A rotina e o lembrete serão eliminados, e {{newName}} fica no seu lugar.',
     confirm: 'Substituir',
   },
 };

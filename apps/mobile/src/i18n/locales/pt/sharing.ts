@@ -3,14 +3,14 @@ export const sharing = {
     button: 'Partilhar este plano',
     message: 'O meu plano de praia: {{name}}, {{date}}',
     error: {
-      offline: 'Precisas de ligação à internet para criar o link.',
+      offline: 'Precisas de internet para criar a ligação.',
       rateLimited: 'Já partilhaste muitos planos. Tenta de novo daqui a uma hora.',
       failed: 'Não foi possível partilhar o plano.',
     },
   },
   title: 'Plano partilhado',
   subtitle: 'Plano partilhado · {{date}}',
-  datePassed: 'O dia partilhado já passou. Estes são os próximos dias, com a mesma rotina.',
+  datePassed: 'A data deste plano já passou. Estes são os próximos dias, com a mesma rotina.',
   routine: 'A rotina deste plano',
   limits: 'Limites pessoais',
   travelNote: 'A hora de saída conta com {{duration}} de viagem. Indica o teu tempo ao guardar.',
@@ -18,13 +18,13 @@ export const sharing = {
   openApp: 'Planear o meu dia de praia',
   problem: {
     expired: {
-      title: 'O link deste plano expirou',
-      message: 'Os links duram 30 dias. Pede a quem o enviou que volte a partilhar o plano.',
+      title: 'A ligação deste plano expirou',
+      message: 'As ligações duram 30 dias. Pede a quem a enviou que volte a partilhar o plano.',
     },
     unknown: {
       title: 'Não encontramos este plano',
       message:
-        'O link pode estar incompleto ou o plano foi eliminado. Pede um novo a quem o enviou.',
+        'A ligação pode estar incompleta ou o plano foi eliminado. Pede uma nova a quem a enviou.',
     },
     offline: {
       title: 'Estás sem ligação',

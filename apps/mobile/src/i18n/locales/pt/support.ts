@@ -42,9 +42,9 @@ export const support = {
       'Para uma praia, não. Uma conta guarda até 50 praias e as tuas viagens em todos os telemóveis, incluindo a praia que já tens. Podes terminar sessão ou eliminá-la em Definições › Conta.',
   },
   signIn: {
-    question: 'O link de acesso não funciona',
+    question: 'A ligação de acesso não funciona',
     answer:
-      'Cada link funciona uma vez, durante 15 minutos. Pede um novo e abre-o neste telemóvel. Se o e-mail não chegar, verifica o endereço e a pasta de spam.',
+      'Cada ligação funciona uma vez, durante 15 minutos. Pede uma nova e abre-a neste telemóvel. Se o e-mail não chegar, verifica o endereço e a pasta de spam.',
   },
   feedback: {
     title: 'Enviar comentário',

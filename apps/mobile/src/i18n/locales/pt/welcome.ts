@@ -2,10 +2,10 @@ export const welcome = {
   skip: 'Saltar',
   next: 'Seguinte',
   continue: 'Continuar',
-  signIn: 'Entrar',
+  signIn: 'Iniciar sessão',
   progress: 'Passo {{step}} de {{total}}',
   leaveTime: {
-    title: 'Sabe quando sair para a praia',
+    title: 'Descobre quando sair para a praia',
     message: 'O Sandglass acompanha a maré, o sol e o vento, e dá-te uma hora certa.',
     cardTitle: 'Sai às {{time}}',
     cardMessage: 'Maré baixa, {{temperature}}, brisa leve',
