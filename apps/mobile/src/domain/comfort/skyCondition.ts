@@ -1,7 +1,7 @@
 import { findMinBy } from '../common/statistics';
 
 /** Most severe first. */
-export const SKY_CONDITIONS = [
+const SKY_CONDITIONS = [
   'thunderstorm',
   'snow',
   'rain',

@@ -1,7 +1,7 @@
 import type { Forecast } from '../forecast/types';
 import { HOUR_MS, toEpochMs, type Instant } from '../time/instant';
 
-export const STALE_AFTER_MS = 6 * HOUR_MS;
+const STALE_AFTER_MS = 6 * HOUR_MS;
 
 /** When the server fetched the forecast. All its hours come from one fetch. */
 export function getIssuedAt(forecast: Forecast): string | null {

@@ -1,6 +1,6 @@
 import type { RoutineSettings } from '../records/routine';
 
-export const CORE_FACTORS = ['daylight', 'temperature', 'wind', 'rain', 'tide'] as const;
+const CORE_FACTORS = ['daylight', 'temperature', 'wind', 'rain', 'tide'] as const;
 
 /** Each personal limit's factor, and the routine field that sets it. */
 const LIMIT_FIELDS = {

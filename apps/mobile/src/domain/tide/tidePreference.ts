@@ -7,7 +7,7 @@ import { getTideDirection } from './tideState';
 const NEAR_EXTREME_MIN = 90;
 
 /** How long "near high" and "near low" last. */
-export const TIDE_WINDOW_MIN = 2 * NEAR_EXTREME_MIN;
+const TIDE_WINDOW_MIN = 2 * NEAR_EXTREME_MIN;
 
 /** False at an inland place or one with a negligible tide. */
 export function isTidal({ kind }: Pick<TideSource, 'kind'>): boolean {

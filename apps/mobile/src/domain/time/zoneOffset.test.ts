@@ -46,6 +46,20 @@ test.each([
 });
 
 test.each([
+  ['America/Ciudad_Juarez', -360],
+  ['America/Coyhaique', -180],
+  ['America/Nuuk', -60],
+  ['Asia/Yangon', 390],
+  ['Europe/Kyiv', 180],
+  ['Pacific/Kanton', 780],
+])('reads %s without passing that recent name to Intl', (timezone, expected) => {
+  const createFormat = jest.spyOn(Intl, 'DateTimeFormat');
+  expect(getZoneOffsetMin('2027-07-01T12:00:00Z', timezone)).toBe(expected);
+  expect(createFormat.mock.lastCall?.[1]?.timeZone).not.toBe(timezone);
+  createFormat.mockRestore();
+});
+
+test.each([
   ['Europe/Lisbon', true],
   ['Europe/Atlantis', false],
   ['', false],

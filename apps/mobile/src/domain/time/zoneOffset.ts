@@ -8,11 +8,24 @@
 import { memoizeByKey } from '../common/memoize';
 import { DAY_MS, MINUTE_MS, toEpochMs, type Instant } from './instant';
 
+/**
+ * Hermes throws for a name that the system's zone database lacks, and an Android phone that no
+ * longer gets updates lacks the recent ones. Each maps to an older name with the same offsets today.
+ */
+const OLDER_ZONE_NAMES = new Map([
+  ['America/Ciudad_Juarez', 'America/Denver'],
+  ['America/Coyhaique', 'America/Punta_Arenas'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+]);
+
 const getFormatter = memoizeByKey(
   (timezone: string) => timezone,
   (timezone) =>
     new Intl.DateTimeFormat('en-US', {
-      timeZone: timezone,
+      timeZone: OLDER_ZONE_NAMES.get(timezone) ?? timezone,
       hour12: false,
       year: 'numeric',
       month: '2-digit',

@@ -14,7 +14,7 @@ export interface LocalClock {
 }
 
 /** A Date whose UTC fields hold the zone's local time. Format it with `timeZone: 'UTC'`. */
-export function toWallClockDate(instant: Instant, timezone: string): Date {
+function toWallClockDate(instant: Instant, timezone: string): Date {
   const epochMs = toEpochMs(instant);
   return new Date(epochMs + getZoneOffsetMin(epochMs, timezone) * MINUTE_MS);
 }

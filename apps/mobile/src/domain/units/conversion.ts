@@ -42,7 +42,7 @@ export function convertToMetric(value: number, unit: Unit): number {
   return unit === 'fahrenheit' ? ((value - 32) * 5) / 9 : value * METRIC_SCALE[unit];
 }
 
-export function convertFromMetric(metricValue: number, unit: Unit): number {
+function convertFromMetric(metricValue: number, unit: Unit): number {
   return unit === 'fahrenheit' ? (metricValue * 9) / 5 + 32 : metricValue / METRIC_SCALE[unit];
 }
 

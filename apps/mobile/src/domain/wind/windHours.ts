@@ -7,7 +7,7 @@ import { floorToHour, toEpochMs } from '../time/instant';
 import { getLocalDate, resolveLocalTime } from '../time/zonedTime';
 import { sampleWind, type WindField, type WindSample } from './windField';
 
-export const MAP_HOUR_COUNT = 48;
+const MAP_HOUR_COUNT = 48;
 
 /** The grid's next 48 hours from the current one. Once all have passed, its last hour alone. */
 export function sliceWindGrid(grid: WindGrid, now: Date): WindGrid {
