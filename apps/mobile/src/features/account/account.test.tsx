@@ -8,6 +8,8 @@ import { pressControl } from '../../../test/interactions';
 import { advanceTime, NO_RECORDS, renderApp, restartApp } from '../../../test/renderApp';
 import { openLink } from '../../../test/signIn';
 import { useSessionStore } from '../../services/session/sessionStore';
+import { useSignInRequestStore } from '../../services/session/signInRequestStore';
+import { saveFeedbackDraft } from '../../services/storage/feedbackDraftStore';
 import { useRecordStore } from '../../services/storage/recordStore';
 import { RETRY_INTERVAL_MS } from '../../services/sync/syncQuery';
 
@@ -204,6 +206,17 @@ describe('signing out', () => {
     expect(entries.join()).not.toMatch(new RegExp(`${TEST_PLACE_ID}|user@example.com`));
     expect(adapters.fileCache.listNames()).toEqual([]);
     expect(await adapters.secureStore.getItem('sandglass.session')).toBeNull();
+  });
+
+  it('leaves no unsent feedback or requested address for the next person', async () => {
+    await renderAccount();
+    saveFeedbackDraft('Unsent text');
+    useSignInRequestStore.setState({ requestedEmail: 'user@example.com' });
+
+    await pressControl('Sign out');
+
+    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(entries.join()).not.toMatch(/Unsent text|user@example.com/);
   });
 
   it('revokes the session and leaves the account’s records', async () => {

@@ -3,6 +3,7 @@ import { createApiClient, unwrapResponse } from '../api/apiClient';
 import type { components } from '../api/schema.generated';
 import type { Services } from '../createServices';
 import { pruneResponseCache } from '../forecast/responseCache';
+import { saveFeedbackDraft } from '../storage/feedbackDraftStore';
 import { useRecordStore } from '../storage/recordStore';
 import { useSelectionStore } from '../storage/selectionStore';
 import { assignOwner, EMPTY_REPLICA } from '../sync/replica';
@@ -46,6 +47,8 @@ async function clearAccountData({ adapters, queryClient }: Services): Promise<vo
   useSessionStore.setState({ user: null, sessionToken: null });
   useRecordStore.setState(EMPTY_REPLICA);
   useSelectionStore.setState(useSelectionStore.getInitialState());
+  useSignInRequestStore.setState({ requestedEmail: null });
+  saveFeedbackDraft('');
   queryClient.removeQueries();
   pruneResponseCache(adapters.fileCache, []);
   await deleteStoredSession(adapters.secureStore);
