@@ -71,6 +71,13 @@ describe('scheduling', () => {
     expect(await reconcile()).toEqual([`${TEST_TOMORROW} 08:15`]);
   });
 
+  it('answers a burst of requests with one run', async () => {
+    const { reconcile, scheduler } = setUpReminder();
+    const schedule = jest.spyOn(scheduler, 'schedule');
+    await Promise.all([reconcile(), reconcile(), reconcile()]);
+    expect(schedule).toHaveBeenCalledTimes(1);
+  });
+
   it('leaves one notification after three concurrent runs', async () => {
     const { reconcile, scheduler } = setUpReminder();
     await Promise.all([reconcile(), reconcile(), reconcile()]);

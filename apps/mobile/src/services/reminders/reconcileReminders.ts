@@ -75,13 +75,18 @@ async function runReconciliation(services: Services) {
 }
 
 let lastRun = Promise.resolve();
+let hasWaitingRun = false;
 
 /**
  * Makes the system's notifications match the reminders and plans of all places. Runs are
  * serialised, and never reject: a failure is reported and sets `hasReconciliationFailed`.
  */
 export function reconcileReminders(services: Services): Promise<void> {
+  // A run that has not started yet will see this caller's change too.
+  if (hasWaitingRun) return lastRun;
+  hasWaitingRun = true;
   lastRun = lastRun.then(async () => {
+    hasWaitingRun = false;
     try {
       await runReconciliation(services);
       useSchedulerStore.setState({ hasReconciliationFailed: false });
