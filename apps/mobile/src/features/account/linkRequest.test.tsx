@@ -11,17 +11,17 @@ describe('requesting a link', () => {
   it('sends the address trimmed and in lower case', async () => {
     const { adapters } = await renderApp({ url: '/sign-in' });
 
-    await submitAddress(' Ana@Example.com ');
+    await submitAddress(' User@Example.com ');
 
     expect(adapters.server.listRequests('POST /auth/magic-link')).toMatchObject([
-      { body: { email: 'ana@example.com' } },
+      { body: { email: 'user@example.com' } },
     ]);
   });
 
   it('shows an inline error for an incomplete address', async () => {
     const { adapters } = await renderApp({ url: '/sign-in' });
 
-    await submitAddress('ana@');
+    await submitAddress('user@');
 
     expect(screen.getByText('Enter an address like name@example.com.')).toBeOnTheScreen();
     expect(adapters.server.listRequests('POST /auth/magic-link')).toEqual([]);

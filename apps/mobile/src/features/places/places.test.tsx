@@ -9,6 +9,7 @@ import {
 } from '../../../test/builders';
 import { createTestAdapters } from '../../../test/createTestAdapters';
 import { buildNumberedPlaces, buildPlaceRecords } from '../../../test/placeLists';
+import { pressControl } from '../../../test/interactions';
 import { advanceTime, NO_RECORDS, renderApp, type RenderOptions } from '../../../test/renderApp';
 import { useRecordStore } from '../../services/storage/recordStore';
 import { useSelectionStore } from '../../services/storage/selectionStore';
@@ -28,20 +29,15 @@ function renderOutcome(forecastOptions: Parameters<typeof buildForecast>[0], now
   return renderApp({ url: '/places', adapters, now });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 async function chooseOption(placeName: string, option: string) {
-  await pressButton(`Options for ${placeName}`);
-  await pressButton(option);
+  await pressControl(`Options for ${placeName}`);
+  await pressControl(option);
 }
 
 async function renamePlace(name: string) {
   await chooseOption('Beach 2', 'Rename');
   fireEvent.changeText(screen.getByLabelText('Name'), name);
-  await pressButton('Save');
+  await pressControl('Save');
 }
 
 function listNames() {
@@ -86,7 +82,7 @@ describe('the list', () => {
   it('opens a place on Home', async () => {
     const records = buildNumberedPlaces(3);
     const app = await renderPlaces({ records });
-    await pressButton(/Beach 2.*Leave at/);
+    await pressControl(/Beach 2.*Leave at/);
     expect(app.getPathname()).toBe('/');
     expect(useSelectionStore.getState().placeId).toBe(records.places[1]?.id);
   });
@@ -132,7 +128,7 @@ describe('reordering, offline', () => {
 
   it('does not offer to move the first place up', async () => {
     await renderOffline();
-    await pressButton('Options for Beach 1');
+    await pressControl('Options for Beach 1');
     expect(screen.getByRole('button', { name: 'Move up' })).toBeDisabled();
   });
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
 import { buildPlace, TEST_PLACE_ID, TEST_TIMEZONE } from '../../../test/builders';
 import { createTestAdapters } from '../../../test/createTestAdapters';
@@ -49,6 +50,16 @@ describe('the search', () => {
     await renderSetup({ settings: { language: 'de' } });
     await enterText('Strand oder Ort', 'vigo');
     expect(await screen.findByText('Spanien')).toBeOnTheScreen();
+  });
+
+  it('opens one form after a double tap on a beach', async () => {
+    await renderSetup();
+    const beachRow = screen.getByRole('button', { name: /Praia do Guincho/ });
+    fireEvent.press(beachRow);
+    fireEvent.press(beachRow);
+    await advanceTime();
+    await pressControl('Back');
+    expect(screen.getByLabelText('Beach or town')).toBeOnTheScreen();
   });
 
   it('sends one request for text that is typed quickly', async () => {
@@ -208,6 +219,17 @@ describe('a quick-setup link', () => {
     const expectedRoutine = { ...DEFAULT_ROUTINE, tidePref: 'rising', maxUvIndex: 6 };
     expect(useRecordStore.getState().routines).toMatchObject([expectedRoutine]);
     expect(useSelectionStore.getState().date).toBe('2027-06-14');
+  });
+
+  it('keeps reserved characters in a name under the app’s own scheme', async () => {
+    const addListener = jest.spyOn(Linking, 'addEventListener');
+    await renderSetup({ url: '/' });
+    const url = 'sandglass://setup?name=A%26B%20%231%2B&lat=38.733&lon=-9.473';
+    act(() => void addListener.mock.lastCall?.[1]({ url }));
+    await advanceTime();
+    await advanceTime();
+    await pressControl('Save place');
+    expect(getPlaces()).toMatchObject([{ name: 'A&B #1+' }]);
   });
 
   it('notes the values that it ignored', async () => {

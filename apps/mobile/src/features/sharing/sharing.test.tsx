@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import {
   buildForecast,
@@ -9,6 +9,7 @@ import {
 } from '../../../test/builders';
 import { createTestAdapters } from '../../../test/createTestAdapters';
 import { buildErrorResponse } from '../../../test/FakeServer';
+import { pressControl } from '../../../test/interactions';
 import { advanceTime, renderApp, type RenderOptions } from '../../../test/renderApp';
 import { DEFAULT_ROUTINE, UNSET_PERSONAL_LIMITS } from '../../domain/records/routine';
 import { useRecordStore } from '../../services/storage/recordStore';
@@ -58,15 +59,10 @@ function renderSharedPlan(overrides: Partial<SharedPlan>) {
   return renderPreview(createAdapters(() => ({ ...SHARED_PLAN, ...overrides })));
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 describe('the share button', () => {
   it('opens the share sheet with the link', async () => {
     const { adapters } = await renderApp({ adapters: createAdapters() });
-    await pressButton('Share this plan');
+    await pressControl('Share this plan');
     const [link] = adapters.shareLink.mock.calls[0] ?? [];
     expect(link?.url).toBe(SHARED_PLAN.url);
     expect(link?.message).toMatch(/^My beach plan: Praia de Carcavelos, Saturday,? 12 June$/);
@@ -74,7 +70,7 @@ describe('the share button', () => {
 
   it('sends the place, routine and date, and nothing about their owner', async () => {
     const { adapters } = await renderApp({ adapters: createAdapters(), isSignedIn: true });
-    await pressButton('Share this plan');
+    await pressControl('Share this plan');
     expect(adapters.server.listRequests('POST /shared-plans')[0]?.body).toEqual({
       placeSnapshot: {
         name: 'Praia de Carcavelos',
@@ -91,7 +87,7 @@ describe('the share button', () => {
   it('asks for a connection when offline', async () => {
     const { adapters } = await renderApp({ adapters: createAdapters() });
     act(() => adapters.connectivity.setOnline(false));
-    await pressButton('Share this plan');
+    await pressControl('Share this plan');
     expect(screen.getByText('You need a connection to create the link.')).toBeOnTheScreen();
   });
 
@@ -100,7 +96,7 @@ describe('the share button', () => {
     [500, /could not be shared/],
   ])('explains a response with status %i', async (status, message) => {
     await renderApp({ adapters: createAdapters(() => buildErrorResponse(status, 'ERROR')) });
-    await pressButton('Share this plan');
+    await pressControl('Share this plan');
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 });
@@ -138,8 +134,8 @@ describe('the preview', () => {
 
   it('acceptance check 10: saving adds a place with the same routine', async () => {
     await renderPreview(createAdapters(), { isSignedIn: true });
-    await pressButton('Save as my place');
-    await pressButton('Save place');
+    await pressControl('Save as my place');
+    await pressControl('Save place');
     const { places, routines } = useRecordStore.getState();
     expect(places[1]).toMatchObject(SHARED_PLAN.placeSnapshot);
     expect(routines.find(({ placeId }) => placeId === places[1]?.id)).toMatchObject(

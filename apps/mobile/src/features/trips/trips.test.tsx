@@ -5,8 +5,10 @@ import {
   buildRoutine,
   buildTrip,
   TEST_PLACE_ID,
+  TEST_TIMEZONE,
   TEST_TODAY,
 } from '../../../test/builders';
+import { pressControl } from '../../../test/interactions';
 import { advanceTime, NO_RECORDS, renderApp } from '../../../test/renderApp';
 import type { Trip } from '../../domain/records/trip';
 import { useRecordStore } from '../../services/storage/recordStore';
@@ -18,15 +20,10 @@ function renderTrips(trips: Trip[] = []) {
   return renderApp({ url: '/trips', isSignedIn: true, records: { trips } });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 /** Chooses `date` in the calendar stand-in, `monthCount` months after the one that it opens on. */
 async function chooseDate(field: RegExp, date: string, monthCount = 0) {
-  await pressButton(field);
-  for (let index = 0; index < monthCount; index++) await pressButton('Next month');
+  await pressControl(field);
+  for (let index = 0; index < monthCount; index++) await pressControl('Next month');
   fireEvent.press(screen.getByTestId(`calendar-${date}`));
   await advanceTime(1000);
 }
@@ -39,7 +36,7 @@ describe('the list', () => {
   it('shows a guest what trips offer and how to sign in', async () => {
     const app = await renderApp({ url: '/trips' });
     expect(screen.getByText('Tides, months ahead')).toBeOnTheScreen();
-    await pressButton('Sign in with e-mail');
+    await pressControl('Sign in with e-mail');
     expect(app.getPathname()).toBe('/sign-in');
   });
 
@@ -66,7 +63,7 @@ describe('the list', () => {
 
   it('opens the first remaining date on Home', async () => {
     const app = await renderTrips([buildTrip({ startDate: '2027-06-01', endDate: '2027-06-20' })]);
-    await pressButton(/1 Jun – 20 Jun/);
+    await pressControl(/1 Jun – 20 Jun/);
     expect(app.getPathname()).toBe('/');
     expect(useSelectionStore.getState()).toMatchObject({
       placeId: TEST_PLACE_ID,
@@ -88,21 +85,44 @@ describe('the form', () => {
       isSignedIn: true,
       records: { places: [buildPlace(), guincho], routines },
     });
-    await pressButton('Add a trip');
-    await pressButton(/^Beach/);
+    await pressControl('Add a trip');
+    await pressControl(/^Beach/);
     fireEvent.press(screen.getByRole('radio', { name: 'Guincho' }));
     await chooseDate(/^First day/, '2027-06-25');
-    await pressButton('Save trip');
+    await pressControl('Save trip');
     expect(getTrips()).toMatchObject([
       { placeId: guincho.id, startDate: '2027-06-25', endDate: '2027-07-01' },
     ]);
   });
 
+  it('keeps the dates while a beach is added, and then selects that beach', async () => {
+    const { adapters } = await renderTrips();
+    adapters.server.handlers['GET /beaches'] = () => [
+      { id: 'way/1', name: 'Guincho', lat: 38.733, lon: -9.473, timezone: TEST_TIMEZONE },
+    ];
+    await pressControl('Add a trip');
+    await chooseDate(/^First day/, '2027-06-25');
+    await pressControl('Add a beach');
+    await pressControl(/Guincho/);
+    await pressControl('Save place');
+    await pressControl('Save trip');
+    const guincho = useRecordStore.getState().places.find(({ name }) => name === 'Guincho');
+    expect(getTrips()).toMatchObject([{ placeId: guincho?.id, startDate: '2027-06-25' }]);
+  });
+
+  it('adds one trip after a double tap', async () => {
+    await renderTrips();
+    await pressControl('Add a trip');
+    fireEvent.press(screen.getByRole('button', { name: 'Save trip' }));
+    await pressControl('Save trip');
+    expect(getTrips()).toHaveLength(1);
+  });
+
   it('shows an edit in the list', async () => {
     await renderTrips([buildTrip()]);
-    await pressButton(EDIT_BUTTON);
+    await pressControl(EDIT_BUTTON);
     await chooseDate(/^Last day/, '2027-07-10');
-    await pressButton('Save trip');
+    await pressControl('Save trip');
     expect(screen.getByText('1 Jul – 10 Jul · 10 days')).toBeOnTheScreen();
     expect(getTrips()).toHaveLength(1);
   });
@@ -112,9 +132,9 @@ describe('the form', () => {
     ['2027-08-30', 1, 'A trip can last up to 60 days. This one has 61.'],
   ])('refuses the end date %s inline', async (endDate, monthCount, message) => {
     await renderTrips([buildTrip()]);
-    await pressButton(EDIT_BUTTON);
+    await pressControl(EDIT_BUTTON);
     await chooseDate(/^Last day/, endDate, monthCount);
-    await pressButton('Save trip');
+    await pressControl('Save trip');
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(getTrips()).toMatchObject([{ endDate: '2027-07-03' }]);
   });
@@ -122,9 +142,9 @@ describe('the form', () => {
   it('asks before discarding an edit', async () => {
     const app = await renderTrips([buildTrip()]);
     app.adapters.requestConfirmation.mockResolvedValue(false);
-    await pressButton(EDIT_BUTTON);
+    await pressControl(EDIT_BUTTON);
     await chooseDate(/^Last day/, '2027-07-10');
-    await pressButton('Back');
+    await pressControl('Back');
     expect(app.getPathname()).toBe('/trip');
   });
 
@@ -134,8 +154,8 @@ describe('the form', () => {
   ])('with deletion confirmed: %s, leaves %i trips', async (isConfirmed, tripCount) => {
     const app = await renderTrips([buildTrip()]);
     app.adapters.requestConfirmation.mockResolvedValue(isConfirmed);
-    await pressButton(EDIT_BUTTON);
-    await pressButton('Delete trip');
+    await pressControl(EDIT_BUTTON);
+    await pressControl('Delete trip');
     expect(getTrips()).toHaveLength(tripCount);
   });
 

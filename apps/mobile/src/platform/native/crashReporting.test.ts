@@ -46,7 +46,7 @@ describe('scrubCrashEvent', () => {
       '{"sessionToken":"q0Zr-8Jx_T3mVb6LwYc1NhKd5sPuEa9GfRi2XoBt7Mn"}',
       '{"sessionToken":"[redacted]"}',
     ],
-    ["Unknown user o'neill+sea@example.com", 'Unknown user [redacted]'],
+    ["Unknown user test'user+tag@example.com", 'Unknown user [redacted]'],
     ['Unknown user user%40example.com', 'Unknown user [redacted]'],
     ['Cannot read 38.679_-9.336_forecast.json', 'Cannot read [redacted]_[redacted]_forecast.json'],
   ])('redacts %s', (value, expected) => {

@@ -22,7 +22,7 @@ export function SignInCard({ title, message }: { title?: string; message?: strin
         label={t('account.card.action')}
         icon={Mail}
         style={styles.button}
-        onPress={() => router.push('/sign-in')}
+        onPress={() => router.navigate('/sign-in')}
       />
     </Card>
   );

@@ -34,11 +34,11 @@ export function SyncBanner() {
     );
   }
   if (status === 'signInRequired') {
-    const action = { label: t('account.signIn.title'), onPress: () => router.push('/sign-in') };
+    const action = { label: t('account.signIn.title'), onPress: () => router.navigate('/sign-in') };
     return <Banner icon={icon} message={title} action={action} />;
   }
   if (rejectionMessage) {
-    const action = { label: t('account.sync.review'), onPress: () => router.push('/account') };
+    const action = { label: t('account.sync.review'), onPress: () => router.navigate('/account') };
     return <Banner icon={CloudAlert} message={rejectionMessage} action={action} />;
   }
   if (!isRestored && (status === 'failed' || status === 'offline')) {

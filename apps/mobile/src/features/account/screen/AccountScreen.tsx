@@ -36,9 +36,9 @@ export function AccountScreen() {
   return (
     <ScreenFrame title={t('account.title')} onPressBack={goBack}>
       <AddressCard variant="gradient" label={t('account.signedInAs')} email={user.email} />
-      <SyncGroup onPressSync={actions.syncNow} onPressPlaces={() => router.push('/places')} />
+      <SyncGroup onPressSync={actions.syncNow} onPressPlaces={() => router.navigate('/places')} />
       {!sessionToken && (
-        <Button label={t('account.card.action')} onPress={() => router.push('/sign-in')} />
+        <Button label={t('account.card.action')} onPress={() => router.navigate('/sign-in')} />
       )}
       {rejectionMessages.length > 0 && (
         <RejectedChanges

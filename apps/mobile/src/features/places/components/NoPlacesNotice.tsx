@@ -17,12 +17,12 @@ export function NoPlacesNotice() {
       title={t('selection.empty.title')}
       message={t('selection.empty.message')}
     >
-      <Button label={t('selection.empty.choose')} onPress={() => router.push('/setup')} />
+      <Button label={t('selection.empty.choose')} onPress={() => router.navigate('/setup')} />
       {!isSignedIn && (
         <Button
           variant="text"
           label={t('selection.empty.signIn')}
-          onPress={() => router.push('/sign-in')}
+          onPress={() => router.navigate('/sign-in')}
         />
       )}
     </EmptyState>

@@ -18,9 +18,9 @@ export function usePlaceActions() {
   return useMemo(
     () => ({
       openRename: (place: Place) =>
-        router.push({ pathname: '/rename', params: { placeId: place.id } }),
+        router.navigate({ pathname: '/rename', params: { placeId: place.id } }),
       openRoutine: (place: Place) =>
-        router.push({ pathname: '/routine', params: { placeId: place.id } }),
+        router.navigate({ pathname: '/routine', params: { placeId: place.id } }),
 
       movePlace: (fromIndex: number, toIndex: number) => {
         const { places, reorderPlaces } = useRecordStore.getState();

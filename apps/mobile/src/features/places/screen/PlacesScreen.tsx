@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { Stack, useRouter } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +21,9 @@ import { ForecastCredits } from '../components/ForecastCredits';
 import { LocalTimesNote } from '../components/LocalTimesNote';
 import { NoPlacesNotice } from '../components/NoPlacesNotice';
 import { PlaceList } from '../components/PlaceList';
+
+/** From iOS 26 a swipe anywhere goes back, which would take the swipe that closes a row. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function PlacesScreen() {
   const { t } = useTranslation();
@@ -51,11 +54,12 @@ export function PlacesScreen() {
           icon={Plus}
           variant="filled"
           label={t('selection.switcher.add')}
-          onPress={() => router.push('/setup')}
+          onPress={() => router.navigate('/setup')}
         />
       }
       onPressBack={goBack}
     >
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <PlaceList
         places={places}
         header={
@@ -66,7 +70,7 @@ export function PlacesScreen() {
                 icon={CalendarRange}
                 title={t('selection.switcher.week')}
                 subtitle={t('places.weekDetail')}
-                onPress={() => router.push('/week')}
+                onPress={() => router.navigate('/week')}
               />
             </ListGroup>
             <LocalTimesNote places={places} />

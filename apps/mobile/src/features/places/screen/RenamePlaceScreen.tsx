@@ -9,6 +9,7 @@ import { Button } from '../../../components/ui/Button';
 import { ScreenFrame } from '../../../components/ui/ScreenFrame';
 import { TextField } from '../../../components/ui/TextField';
 import { MAX_PLACE_NAME_LENGTH, placeSchema, type Place } from '../../../domain/records/place';
+import { useCallOnce } from '../../../hooks/useCallOnce';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useRecordStore } from '../../../services/storage/recordStore';
@@ -26,11 +27,11 @@ function RenameForm({ place }: { place: Place }) {
   const markSaved = useDiscardGuard(formState.isDirty);
   const errorCode = ERROR_CODES.find((code) => code === formState.errors.name?.message);
 
-  function saveName({ name }: Pick<Place, 'name'>) {
+  const saveName = useCallOnce(({ name }: Pick<Place, 'name'>) => {
     if (formState.isDirty) useRecordStore.getState().renamePlace(place.id, name);
     markSaved();
     goBack();
-  }
+  });
 
   const submitForm = () => void handleSubmit(saveName)();
 

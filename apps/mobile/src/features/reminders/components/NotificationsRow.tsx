@@ -14,7 +14,7 @@ export function NotificationsRow() {
       icon={Bell}
       title={t('reminders.title')}
       value={permission ? t(`reminders.permission.${permission}.label`) : undefined}
-      onPress={() => router.push('/notifications')}
+      onPress={() => router.navigate('/notifications')}
     />
   );
 }

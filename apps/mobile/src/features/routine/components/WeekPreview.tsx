@@ -33,7 +33,7 @@ export function WeekPreview({ state }: { state: RoutineFormState }) {
   );
   return (
     <View style={styles.preview}>
-      <Text aria-live="polite" variant="bodyStrong" style={styles.summary}>
+      <Text accessibilityLiveRegion="polite" variant="bodyStrong" style={styles.summary}>
         {count > 0 ? t('routine.preview.goodDays', { count }) : t('routine.preview.noGoodDay')}
       </Text>
       <View accessible role="img" aria-label={dayLabels.join('. ')} style={styles.days}>

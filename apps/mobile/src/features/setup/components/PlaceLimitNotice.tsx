@@ -36,7 +36,10 @@ export function PlaceLimitNotice(props: PlaceLimitNoticeProps) {
           title={t('setup.limit.full.title', { max: PLACE_LIMITS.signedIn })}
           message={t('setup.limit.full.message')}
         >
-          <Button label={t('selection.switcher.manage')} onPress={() => router.push('/places')} />
+          <Button
+            label={t('selection.switcher.manage')}
+            onPress={() => router.navigate('/places')}
+          />
         </EmptyState>
       </ScreenFrame>
     );

@@ -1,4 +1,4 @@
-import { useIsFocused, useRouter } from 'expo-router';
+import { useIsFocused, useLocalSearchParams, useNavigation, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
@@ -13,6 +13,8 @@ import { useSearchResults } from './useSearchResults';
 
 export function useBeachSearch(request: SetupRequest) {
   const router = useRouter();
+  const navigation = useNavigation();
+  const { returnTo } = useLocalSearchParams();
   const [draftId] = useState(() => generateUuid());
   const [text, setText] = useState(request.place.name ?? '');
   const location = useDevicePosition();
@@ -24,11 +26,13 @@ export function useBeachSearch(request: SetupRequest) {
   useDiscardGuard(isFocused && hasDraft);
 
   function openStep(pathname: '/setup' | '/setup-map', place: SetupPlace) {
+    // The second tap of a double tap arrives before the next step has covered this screen.
+    if (!navigation.isFocused()) return;
     const routine = request.hasRoutineValues ? request.routine : {};
     Keyboard.dismiss();
     router.push({
       pathname,
-      params: { ...buildSetupParams(place, routine, request.date), draftId },
+      params: { ...buildSetupParams(place, routine, request.date), draftId, returnTo },
     });
   }
 

@@ -59,7 +59,7 @@ export function useMapPicker() {
     if (!validName) return setHasNameError(true);
     const placeParams = buildSetupParams({ ...point.data, ...pin, name: validName });
     Keyboard.dismiss();
-    router.push({ pathname: '/setup', params: { ...params, ...placeParams } });
+    router.navigate({ pathname: '/setup', params: { ...params, ...placeParams } });
   }
 
   return {

@@ -1,3 +1,4 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +22,8 @@ export interface RoutineStepOptions {
 
 export function useRoutineStep({ request, position, draftId }: RoutineStepOptions) {
   const { t } = useTranslation();
+  const router = useRouter();
+  const { returnTo } = useLocalSearchParams();
   const savePlace = useSavePlace();
   const draft = draftId ? useDraftStore.getState()[draftId] : undefined;
   const formState = useRoutineForm(position, draft ?? request.routine);
@@ -50,7 +53,8 @@ export function useRoutineStep({ request, position, draftId }: RoutineStepOption
       const placeId = await savePlace(newPlace, routine);
       if (!placeId) return false;
       markSaved();
-      openPlan(placeId, request.date);
+      if (returnTo === 'trip') router.dismissTo({ pathname: '/trip', params: { placeId } });
+      else openPlan(placeId, request.date);
       return true;
     });
   }

@@ -40,7 +40,7 @@ export function SharedPlanView({ sharedPlan }: { sharedPlan: SharedPlan }) {
   const sceneTime = hasWindow(plan) ? new Date(plan.windowStart) : now;
 
   function openSetup() {
-    router.push({ pathname: '/setup', params: buildSetupParams(place, routine, date) });
+    router.navigate({ pathname: '/setup', params: buildSetupParams(place, routine, date) });
   }
 
   return (

@@ -35,7 +35,7 @@ export function TripCard({ trip, place, today, isFirst }: TripCardProps) {
   const timing = formatTripTiming(trip, today, format);
   const forecastDates = listForecastDates(trip, place.timezone, now);
 
-  const openEditor = () => router.push({ pathname: '/trip', params: { tripId: trip.id } });
+  const openEditor = () => router.navigate({ pathname: '/trip', params: { tripId: trip.id } });
   const openFirstPlan = () => openPlan(place.id, getFirstRemainingDate(trip, place, now));
 
   const content = (

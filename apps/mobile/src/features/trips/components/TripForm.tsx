@@ -62,7 +62,9 @@ export function TripForm({ trip, defaultPlace }: { trip: Trip | undefined; defau
               <ListRow
                 icon={Plus}
                 title={t('selection.switcher.add')}
-                onPress={() => router.replace('/setup')}
+                onPress={() =>
+                  router.navigate({ pathname: '/setup', params: { returnTo: 'trip' } })
+                }
               />
             )}
           </ListGroup>

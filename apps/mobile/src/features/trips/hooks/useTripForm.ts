@@ -1,4 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +14,7 @@ import {
 import { idSchema } from '../../../domain/records/validation';
 import { addDays, type LocalDate } from '../../../domain/time/calendar';
 import { getLocalDate } from '../../../domain/time/zonedTime';
+import { useCallOnce } from '../../../hooks/useCallOnce';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { playSuccessHaptic } from '../../../platform/haptics';
@@ -51,19 +54,25 @@ export function useTripForm(trip: Trip | undefined, defaultPlace: Place) {
   const place = places.find(({ id }) => id === placeId) ?? defaultPlace;
   const errorCode = ERROR_CODES.find((code) => code === formState.errors.endDate?.message);
 
+  // Place setup returns to this form with the id of the place that it added.
+  const addedPlaceId = idSchema.safeParse(useLocalSearchParams().placeId).data;
+  useEffect(() => {
+    if (addedPlaceId) setValue('placeId', addedPlaceId, EDIT_OPTIONS);
+  }, [addedPlaceId, setValue]);
+
   function closeForm() {
     markSaved();
     goBack();
   }
 
-  function saveTrip() {
+  const saveTrip = useCallOnce(() => {
     // Saving an unchanged trip would overwrite a newer edit from another device.
     if (!trip || formState.isDirty) {
       useRecordStore.getState().saveTrip({ ...dates, id: trip?.id, placeId: place.id });
     }
     playSuccessHaptic();
     closeForm();
-  }
+  });
 
   async function requestDeletion(tripId: string) {
     const isConfirmed = await requestConfirmation({

@@ -26,7 +26,7 @@ export function TripsScreen() {
   const trips = useRecordStore((state) => state.trips);
   const sections = useMemo(() => groupTrips(trips, places, now), [trips, places, now]);
   const frameProps = { isTab: true, hasColumns: isWide, title: t('common.tabs.trips') };
-  const addProps = { icon: Plus, label: t('trips.add'), onPress: () => router.push('/trip') };
+  const addProps = { icon: Plus, label: t('trips.add'), onPress: () => router.navigate('/trip') };
 
   if (!isSignedIn) {
     return (

@@ -1,0 +1,1 @@
+export { rewriteSetupLink as redirectSystemPath } from '../src/features/setup/model/rewriteSetupLink';
