@@ -114,6 +114,7 @@ describe('reordering, offline', () => {
   async function renderOffline() {
     const { adapters } = await renderPlaces();
     act(() => adapters.connectivity.setOnline(false));
+    await advanceTime();
   }
 
   it.each([
