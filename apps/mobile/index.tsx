@@ -1,4 +1,4 @@
-import 'react-native-get-random-values';
+import './src/platform/native/installCrypto';
 
 import * as Sentry from '@sentry/react-native';
 import { registerRootComponent } from 'expo';
