@@ -1,7 +1,7 @@
 import type { Services } from '../createServices';
 import { createForecastQuery } from '../forecast/forecastQuery';
 import { restoreSession } from '../session/sessionPersistence';
-import { loadStores } from '../storage/loadStores';
+import { areStoresLoaded, loadStores } from '../storage/loadStores';
 import { useRecordStore } from '../storage/recordStore';
 import { listActiveReminders } from './activeReminders';
 import { reconcileReminders } from './reconcileReminders';
@@ -9,7 +9,7 @@ import { reconcileReminders } from './reconcileReminders';
 /** The background task: refreshes the forecast of each place with a reminder, then reconciles. */
 export async function refreshReminders(services: Services): Promise<void> {
   // The system can start the task without the app's screens, which load the stores otherwise.
-  if (!useRecordStore.persist.hasHydrated()) {
+  if (!areStoresLoaded()) {
     await loadStores();
     await restoreSession(services.adapters.secureStore);
   }

@@ -9,5 +9,9 @@ export function createPersistOptions<State>(name: string, version: number): Pers
     version,
     storage: createJSONStorage(() => deviceStorage),
     skipHydration: true,
+    // Without `migrate`, zustand discards the state of another version and later overwrites it.
+    migrate(_state, storedVersion) {
+      throw new Error(`The store ${name} has no migration from version ${storedVersion}`);
+    },
   };
 }
