@@ -9,10 +9,10 @@ export class ApiError extends Error {
   }
 }
 
-/** The request got no response: the device is offline, or the server is down or too slow. */
+/** The device is offline, the server is down or too slow, or a login page answered in its place. */
 export class NetworkError extends Error {
   constructor(options?: ErrorOptions) {
-    super('The API request got no response', options);
+    super('The API request got no valid response', options);
     this.name = 'NetworkError';
   }
 }

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../../domain/time/instant';
 import type { FileCache } from '../../platform/adapters';
 import {
   readCachedResponse,
+  validateResponse,
   writeCachedResponse,
   type CachedResponse,
   type CacheFile,
@@ -28,6 +29,7 @@ export function createCachedQuery<Data extends object>(
     queryKey: [file.name],
     async queryFn() {
       const data = await requestData();
+      validateResponse(file, data);
       writeCachedResponse(fileCache, file, data);
       return data;
     },

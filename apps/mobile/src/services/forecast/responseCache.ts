@@ -51,6 +51,11 @@ export function getCacheFile(coordinates: Coordinates, kind: ResponseKind, suffi
   return { name: `${getFilePrefix(coordinates)}${kind}${suffix}.json`, kind };
 }
 
+/** Throws unless `data` has the top-level fields of the response that `file` holds. */
+export function validateResponse(file: CacheFile, data: unknown) {
+  RESPONSE_OUTLINES[file.kind].parse(data);
+}
+
 /** Null when the file is missing or corrupt; the next response replaces it. */
 export function readCachedResponse<Data>(
   fileCache: FileCache,
@@ -60,7 +65,7 @@ export function readCachedResponse<Data>(
     const text = fileCache.read(file.name);
     if (text === null) return null;
     const { fetchedAtMs, data } = cacheFileSchema.parse(JSON.parse(text));
-    RESPONSE_OUTLINES[file.kind].parse(data);
+    validateResponse(file, data);
     return { fetchedAtMs, data: data as Data };
   } catch {
     return null;
