@@ -9,3 +9,5 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 // Metro bundles the source. The CommonJS build's worklets capture all of react-native, and crash.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual<object>('@gorhom/bottom-sheet/src'));
+// The test renderer has no native handles, and the bottom sheet warns about each missing one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));

@@ -10,7 +10,7 @@ import type { PagerProps } from './pager';
 import type { ReminderScheduler } from './reminderScheduler';
 
 /** This build's version, and who runs the service, as the legal and support pages name them. */
-export interface AppInfo {
+interface AppInfo {
   version: string;
   operatorName: string;
   contactEmail: string;

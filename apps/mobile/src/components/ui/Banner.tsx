@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { toneRoles, type Tone } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, size, spacing } from '../../theme/tokens';
@@ -18,10 +20,13 @@ interface BannerProps {
 export function Banner({ icon, message, tone = 'warning', action }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, container } = toneRoles[tone];
+  // Only the first message is spoken, because "Updated 5 minutes ago" changes every minute.
+  const [initialMessage] = useState(message);
+  useAnnouncement(tone === 'warning' || tone === 'error' ? initialMessage : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[container] }]}>
       <Icon icon={icon} color={foreground} size={18} />
-      <Text aria-live="polite" variant="label" color={foreground} style={styles.message}>
+      <Text variant="label" color={foreground} style={styles.message}>
         {message}
       </Text>
       {action && (

@@ -3,16 +3,18 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, size, spacing } from '../../theme/tokens';
 import { IconButton } from './IconButton';
+import { OpenSheetEffects } from './OpenSheetEffects';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -24,12 +26,29 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** By default the library labels each of its parts in English, and presents some as sliders. */
+const NO_ACCESSIBILITY = { accessible: false, accessibilityLabel: null, accessibilityRole: null };
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.background }]} />;
+}
+
+function SheetHandle() {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.handleIndicator, { backgroundColor: colors.outline }]} />
+    </View>
+  );
+}
+
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   const { colors } = useTheme();
   return (
     <BottomSheetBackdrop
       {...props}
-      accessible={false}
+      {...NO_ACCESSIBILITY}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       style={[props.style, { backgroundColor: colors.scrim }]}
@@ -43,7 +62,6 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
  */
 export function Sheet({ isOpen, title, isContentDraggable = true, onClose, children }: SheetProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -56,15 +74,6 @@ export function Sheet({ isOpen, title, isContentDraggable = true, onClose, child
     else modalRef.current?.dismiss();
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
-
   function handleDismiss() {
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
@@ -72,38 +81,42 @@ export function Sheet({ isOpen, title, isContentDraggable = true, onClose, child
   }
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      topInset={insets.top + spacing.lg}
-      enableContentPanningGesture={isContentDraggable}
-      keyboardBlurBehavior="restore"
-      backdropComponent={SheetBackdrop}
-      style={{ marginHorizontal: Math.max(0, (width - size.singleColumnMax) / 2) }}
-      backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
-      onDismiss={handleDismiss}
-    >
-      <BottomSheetScrollView
-        accessibilityViewIsModal
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+    <>
+      {isOpen && <OpenSheetEffects onClose={onClose} />}
+      <BottomSheetModal
+        ref={modalRef}
+        {...NO_ACCESSIBILITY}
+        topInset={insets.top + spacing.lg}
+        enableContentPanningGesture={isContentDraggable}
+        keyboardBlurBehavior="restore"
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        style={{ marginHorizontal: Math.max(0, (width - size.singleColumnMax) / 2) }}
+        onDismiss={handleDismiss}
       >
-        <View style={styles.header}>
-          <Text role="heading" variant="heading" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-        </View>
-        {children}
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+        <BottomSheetScrollView
+          onAccessibilityEscape={onClose}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </View>
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheetModal>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radius.hero },
-  handle: { width: 40 },
+  background: { borderRadius: radius.hero, pointerEvents: 'none' },
+  handle: { alignItems: 'center', padding: 10 },
+  handleIndicator: { width: 40, height: 4, borderRadius: radius.pill },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1, paddingLeft: spacing.xs },

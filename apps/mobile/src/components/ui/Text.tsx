@@ -4,7 +4,7 @@ import type { ColorRole } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { typography, type TextVariant } from '../../theme/tokens';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorRole;
   align?: 'left' | 'center' | 'right';

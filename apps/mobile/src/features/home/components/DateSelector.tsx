@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
@@ -29,16 +30,17 @@ export function DateSelector({ days, selectedDate, isLoading, onSelectDate }: Da
   const { t, formatDate } = useFormatter();
   const { colors } = useTheme();
   const { width, isShort, getSidePadding } = useScreenLayout();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const sidePadding = getSidePadding(size.twoColumnMax);
   const rowWidth = width - 2 * sidePadding;
   const dayWidth = Math.max(size.touchTarget, (rowWidth + GAP) / FORECAST_DAY_COUNT - GAP);
   const selectedIndex = days.findIndex(({ date }) => date === selectedDate);
+  const scrollX = Math.max(0, selectedIndex * (dayWidth + GAP) - (rowWidth - dayWidth) / 2);
 
   useEffect(() => {
-    const centeredX = selectedIndex * (dayWidth + GAP) - (rowWidth - dayWidth) / 2;
-    scrollRef.current?.scrollTo({ x: Math.max(0, centeredX) });
-  }, [selectedIndex, dayWidth, rowWidth]);
+    scrollRef.current?.scrollTo({ x: scrollX, animated: !isMotionReduced });
+  }, [scrollX, isMotionReduced]);
 
   return (
     <ScrollView
@@ -47,6 +49,8 @@ export function DateSelector({ days, selectedDate, isLoading, onSelectDate }: Da
       role="radiogroup"
       aria-label={t('home.dates')}
       showsHorizontalScrollIndicator={false}
+      // A native scroll view clamps the offset until its content has been laid out.
+      onContentSizeChange={() => scrollRef.current?.scrollTo({ x: scrollX, animated: false })}
       style={styles.scroll}
       contentContainerStyle={[styles.row, { paddingHorizontal: sidePadding }]}
     >

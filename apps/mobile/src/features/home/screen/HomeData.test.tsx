@@ -67,7 +67,7 @@ describe('without a cached forecast', () => {
 describe('with a cached forecast', () => {
   it('acceptance check 7: shows the cached plan offline, labelled stale', async () => {
     const app = await renderHome({ forecast: GOOD_MORNING });
-    app.adapters.connectivity.setOnline(false);
+    act(() => app.adapters.connectivity.setOnline(false));
     skipTime(2 * HOUR_MS);
     await restartApp(app);
     expect(screen.getByLabelText('Leave at 08:30')).toBeOnTheScreen();
@@ -89,6 +89,14 @@ describe('with a cached forecast', () => {
     await restartApp(app);
     await advanceTime(RETRY_DELAY_MS);
     expect(screen.getByText('Update failed · Stale · Updated 1 h ago')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Leave at 08:30')).toBeOnTheScreen();
+  });
+
+  it('keeps the cached plan when a response is not a forecast', async () => {
+    const app = await renderHome({ forecast: GOOD_MORNING });
+    app.adapters.server.handlers['GET /forecast'] = () => ({ status: 'maintenance' });
+    skipTime(HOUR_MS);
+    await restartApp(app);
     expect(screen.getByLabelText('Leave at 08:30')).toBeOnTheScreen();
   });
 
@@ -157,7 +165,7 @@ describe('a trip date beyond the forecast', () => {
   it('shows its tides', async () => {
     await renderTripDate();
     await advanceTime();
-    expect(screen.getByRole('slider', { name: /Low tide at 12:00/ })).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable', { name: /Low tide at 12:00/ })).toBeOnTheScreen();
   });
 });
 

@@ -8,6 +8,7 @@ import {
   buildRoutine,
   buildTideSource,
   limitGoodHours,
+  TEST_PLACE_ID,
   TEST_TOMORROW,
 } from '../../../../test/builders';
 import { createTestAdapters } from '../../../../test/createTestAdapters';
@@ -15,6 +16,7 @@ import { dragPan, releasePan, trackRenderedElements } from '../../../../test/dra
 import { advanceTime } from '../../../../test/renderApp';
 import { renderHome } from '../../../../test/renderHome';
 import { useDeviceStore } from '../../../services/device/deviceStore';
+import { useRecordStore } from '../../../services/storage/recordStore';
 import { useSelectionStore } from '../../../services/storage/selectionStore';
 
 const GOOD_MORNING = { overrideHour: limitGoodHours([9, 14]) };
@@ -136,6 +138,7 @@ describe('a plan without a window', () => {
   it('applies the smallest change in one tap', async () => {
     await renderHome({ forecast: WINDY_TOMORROW });
     fireEvent.press(screen.getByText('Allow 3 km/h more wind'));
+    await advanceTime();
     expect(screen.getByText('Perfect timing')).toBeOnTheScreen();
   });
 
@@ -144,7 +147,18 @@ describe('a plan without a window', () => {
     fireEvent.press(screen.getByText('Allow 3 km/h more wind'));
     await advanceTime(500);
     fireEvent.press(screen.getByText('Undo'));
+    await advanceTime();
     expect(screen.getByText(/Your limit is 25 km\/h/)).toBeOnTheScreen();
+  });
+
+  it('restores no routine when Undo follows the deletion of the place', async () => {
+    await renderHome({ forecast: WINDY_TOMORROW });
+    fireEvent.press(screen.getByText('Allow 3 km/h more wind'));
+    act(() => useRecordStore.getState().deletePlace(TEST_PLACE_ID));
+    await advanceTime(500);
+    fireEvent.press(screen.getByText('Undo'));
+    await advanceTime();
+    expect(useRecordStore.getState().routines).toEqual([]);
   });
 
   it('offers the routine when nothing else helps', async () => {
@@ -212,10 +226,10 @@ describe('the timeline', () => {
   it('steps by an hour for a screen reader', async () => {
     const hour = buildInstant(TEST_TOMORROW, '14:00').toISOString();
     await renderHome({ selection: { date: TEST_TOMORROW, hour } });
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /^15:00/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^15:00/ });
   });
 
   it('says why an inland place has no tide', async () => {

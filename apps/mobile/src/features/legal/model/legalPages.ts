@@ -7,7 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { legal } from '../../../i18n/locales/en/legal';
 
 export const LEGAL_PAGE_IDS = ['safety', 'privacy', 'terms', 'credits'] as const;
-export type LegalPageId = (typeof LEGAL_PAGE_IDS)[number];
+type LegalPageId = (typeof LEGAL_PAGE_IDS)[number];
 export type LegalSectionId = keyof typeof legal.sections;
 
 interface LegalPage {

@@ -22,18 +22,18 @@ function SelectionRoute() {
 /** Renders a tab for the selected place, or the invitation to choose a first beach. */
 export function SelectedPlaceGate({ title, children }: SelectedPlaceGateProps) {
   const place = useSelectedPlace();
-  if (place) {
-    return (
-      <>
-        <SelectionRoute />
-        {children(place)}
-      </>
-    );
-  }
   return (
-    <ScreenFrame isTab title={title}>
-      <SyncBanner />
-      <NoPlacesNotice />
-    </ScreenFrame>
+    <>
+      {/* Always mounted: a remount would take the route's outdated parameters for a new link. */}
+      <SelectionRoute />
+      {place ? (
+        children(place)
+      ) : (
+        <ScreenFrame isTab title={title}>
+          <SyncBanner />
+          <NoPlacesNotice />
+        </ScreenFrame>
+      )}
+    </>
   );
 }

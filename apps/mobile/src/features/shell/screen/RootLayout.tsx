@@ -1,10 +1,10 @@
 import '../../../i18n/i18n';
 
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { SheetHost } from '../../../components/ui/SheetHost';
 import { ToastHost } from '../../../components/ui/ToastHost';
 import { ThemeProvider } from '../../../theme/ThemeProvider';
 import { RootNavigator } from '../components/RootNavigator';
@@ -21,9 +21,9 @@ export function RootLayout() {
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
         <ThemeProvider isNight={isNight}>
-          <BottomSheetModalProvider>
+          <SheetHost>
             <RootNavigator />
-          </BottomSheetModalProvider>
+          </SheetHost>
           <ToastHost />
         </ThemeProvider>
       </KeyboardProvider>

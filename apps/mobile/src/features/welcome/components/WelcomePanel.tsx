@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components/ui/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../theme/tokens';
 import { useWelcomeLayout } from '../hooks/useWelcomeLayout';
 import type { PanelId } from '../model/panels';
@@ -27,9 +28,7 @@ export function WelcomePanel({ panelId, isActive }: { panelId: PanelId; isActive
   const title = t(`welcome.${panelId}.title`);
 
   // The screen reader's focus stays on the Next button while the panel changes.
-  useEffect(() => {
-    if (isActive) AccessibilityInfo.announceForAccessibility(title);
-  }, [isActive, title]);
+  useAnnouncement(isActive ? title : undefined);
 
   return (
     <View aria-hidden={!isActive} style={styles.panel}>

@@ -85,7 +85,7 @@ export function TimelineCard({ input, plan }: { input: HomeInput; plan: Plan }) 
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={summarizeTimeline(timeline, tidePoints, format)}
           aria-valuetext={selectedText && `${selectedText.values}. ${selectedText.verdict}`}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
