@@ -74,6 +74,7 @@ describe('a place’s outcome', () => {
   it('is marked stale offline', async () => {
     const { adapters } = await renderOutcome({ overrideHour: limitGoodHours([9, 14]) });
     act(() => adapters.connectivity.setOnline(false));
+    await advanceTime();
     expect(screen.getByText('Today · 09:00–11:00 · Stale')).toBeOnTheScreen();
   });
 });
