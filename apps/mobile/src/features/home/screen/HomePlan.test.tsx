@@ -68,6 +68,7 @@ describe('a plan with a window', () => {
   it('follows a 12-hour device', async () => {
     await renderHome({ forecast: GOOD_MORNING });
     act(() => useDeviceStore.setState({ uses24HourClock: false }));
+    await advanceTime();
     expect(screen.getByText('On the sand 9:00 AM–11:00 AM')).toBeOnTheScreen();
   });
 
