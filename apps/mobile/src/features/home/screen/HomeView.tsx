@@ -31,7 +31,7 @@ export function HomeView({ place }: { place: Place }) {
   const { forecast, input } = home;
 
   function openRoutine() {
-    router.push({ pathname: '/routine', params: { placeId: place.id } });
+    router.navigate({ pathname: '/routine', params: { placeId: place.id } });
   }
 
   return (

@@ -21,7 +21,7 @@ export function PlaceSwitcherSheet({ isOpen, onClose }: { isOpen: boolean; onClo
 
   function openRoute(href: Href) {
     onClose();
-    router.push(href);
+    router.navigate(href);
   }
 
   return (

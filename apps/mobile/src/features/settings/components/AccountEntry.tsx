@@ -21,7 +21,7 @@ export function AccountEntry() {
         tone={sync.tone}
         title={user.email}
         subtitle={sync.title}
-        onPress={() => router.push('/account')}
+        onPress={() => router.navigate('/account')}
       />
     </ListGroup>
   );

@@ -40,12 +40,12 @@ export function SettingsScreen() {
               <ListRow
                 icon={MapPin}
                 title={t('selection.switcher.manage')}
-                onPress={() => router.push('/places')}
+                onPress={() => router.navigate('/places')}
               />
               <ListRow
                 icon={CalendarRange}
                 title={t('selection.switcher.week')}
-                onPress={() => router.push('/week')}
+                onPress={() => router.navigate('/week')}
               />
             </ListGroup>
           </>
@@ -61,7 +61,7 @@ export function SettingsScreen() {
               <ListRow
                 icon={LifeBuoy}
                 title={t('support.title')}
-                onPress={() => router.push('/support')}
+                onPress={() => router.navigate('/support')}
               />
               <FeedbackRow />
             </ListGroup>
@@ -71,7 +71,7 @@ export function SettingsScreen() {
                   key={pageId}
                   icon={LEGAL_PAGES[pageId].icon}
                   title={t(`legal.${pageId}.title`)}
-                  onPress={() => router.push(`/legal/${pageId}`)}
+                  onPress={() => router.navigate(`/legal/${pageId}`)}
                 />
               ))}
             </ListGroup>

@@ -11,7 +11,7 @@ export function FeedbackRow() {
     <ListRow
       icon={MessageSquare}
       title={t('support.feedback.title')}
-      onPress={() => router.push('/feedback')}
+      onPress={() => router.navigate('/feedback')}
     />
   );
 }
