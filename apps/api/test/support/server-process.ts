@@ -23,13 +23,15 @@ export type EntryPath = 'src/main.ts' | 'dev/main.ts';
 
 /** Runs an entry point as a child process, by default on free ports, and pipes its stderr. */
 export async function spawnEntry(entryPath: EntryPath, variables: EnvironmentVariables) {
+  const smtpPort = await getPort();
   return spawn(process.execPath, ['--import', '@swc-node/register/esm-register', entryPath], {
     cwd: new URL('../..', import.meta.url),
     env: {
       ...DEV_DEFAULTS,
       PORT: String(await getPort()),
       INBOX_WEB_PORT: String(await getPort()),
-      INBOX_SMTP_PORT: String(await getPort()),
+      INBOX_SMTP_PORT: String(smtpPort),
+      SMTP_URL: `smtp://127.0.0.1:${smtpPort}`,
       RATE_LIMIT_PER_MINUTE: '1000000000',
       SUBMISSION_LIMIT_PER_HOUR: '1000000000',
       ...variables,

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { memoizeByKey } from '../domain/common/memoize';
+import { memoizeByArguments } from '../domain/common/memoize';
 import type { Bounds } from '../domain/common/statistics';
 import { countDaysBetween, type LocalDate } from '../domain/time/calendar';
 import { MINUTE_MS, type Instant } from '../domain/time/instant';
@@ -34,19 +34,17 @@ const DATE_STYLES = {
 type DateStyle = keyof typeof DATE_STYLES;
 
 // Intl calls are slow on Hermes, and a screen formats the same few dates many times.
-const getDateFormat = memoizeByKey(
-  (locale: string, style: DateStyle) => `${locale} ${style}`,
-  (locale, style) => new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+const getDateFormat = memoizeByArguments(
+  (locale: string, style: DateStyle) =>
+    new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
 );
 
-const formatLocalDate = memoizeByKey(
-  (date: LocalDate, locale: string, style: DateStyle) => `${date} ${locale} ${style}`,
-  (date, locale, style) => getDateFormat(locale, style).format(Date.parse(`${date}T12:00:00Z`)),
+const formatLocalDate = memoizeByArguments((date: LocalDate, locale: string, style: DateStyle) =>
+  getDateFormat(locale, style).format(Date.parse(`${date}T12:00:00Z`)),
 );
 
-const getDecimalSeparator = memoizeByKey(
-  (locale: string) => locale,
-  (locale) => new Intl.NumberFormat(locale).format(1.5).charAt(1),
+const getDecimalSeparator = memoizeByArguments((locale: string) =>
+  new Intl.NumberFormat(locale).format(1.5).charAt(1),
 );
 
 export function capitalizeText(text: string): string {

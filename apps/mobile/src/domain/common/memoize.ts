@@ -1,19 +1,36 @@
 const MAX_CACHE_ENTRIES = 20_000;
 
-/** Caches a pure function by a key. The cache is cleared when full, to bound its memory. */
-export function memoizeByKey<Args extends unknown[], Result>(
-  getKey: (...args: Args) => string | number,
+interface CacheNode<Result> {
+  result?: Result;
+  children?: Map<string | number, CacheNode<Result>>;
+}
+
+/**
+ * Caches a pure function by its arguments, with one level of maps for each: a joined key would
+ * have to be built and hashed on every call. The cache is cleared when full, to bound its memory.
+ */
+export function memoizeByArguments<Args extends (string | number)[], Result>(
   compute: (...args: Args) => Result,
 ): (...args: Args) => Result {
-  const cache = new Map<string | number, Result>();
+  let root: CacheNode<Result> = {};
+  let entryCount = 0;
   return (...args) => {
-    const key = getKey(...args);
-    const cached = cache.get(key);
-    if (cached !== undefined) return cached;
-    if (cache.size >= MAX_CACHE_ENTRIES) cache.clear();
-    const result = compute(...args);
-    cache.set(key, result);
-    return result;
+    if (entryCount >= MAX_CACHE_ENTRIES) {
+      root = {};
+      entryCount = 0;
+    }
+    let node = root;
+    for (const argument of args) {
+      node.children ??= new Map();
+      let child = node.children.get(argument);
+      if (!child) {
+        child = {};
+        node.children.set(argument, child);
+        entryCount++;
+      }
+      node = child;
+    }
+    return (node.result ??= compute(...args));
   };
 }
 

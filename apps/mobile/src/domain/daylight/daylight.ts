@@ -1,4 +1,4 @@
-import { getTimes } from 'suncalc';
+import { getTimes, times as sunTimeConfig } from 'suncalc';
 
 import { memoizeByReference } from '../common/memoize';
 import type { PlaceLocation } from '../records/place';
@@ -15,6 +15,10 @@ export interface Daylight extends Interval {
   sunset: Date | null;
   polar: 'day' | 'night' | null;
 }
+
+// getTimes solves every configured event, and the five twilight pairs would take most of its time.
+const sunriseRows = sunTimeConfig.filter(([, morningName]) => morningName === 'sunrise');
+sunTimeConfig.splice(0, sunTimeConfig.length, ...sunriseRows);
 
 function computeDaylight({ lat, lon, timezone }: PlaceLocation, date: LocalDate): Daylight {
   // Local noon selects the solar day, which keeps a sunset after midnight with its own date.

@@ -1,16 +1,15 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
-import { memoizeByKey } from '../common/memoize';
+import { memoizeByArguments } from '../common/memoize';
 
 dayjs.extend(utc);
 
 /** A calendar date, `YYYY-MM-DD`. Dates compare correctly as strings. */
 export type LocalDate = string;
 
-export const addDays = memoizeByKey(
-  (date: LocalDate, dayCount: number) => `${date} ${dayCount}`,
-  (date, dayCount): LocalDate => dayjs.utc(date).add(dayCount, 'day').format('YYYY-MM-DD'),
+export const addDays = memoizeByArguments((date: LocalDate, dayCount: number): LocalDate =>
+  dayjs.utc(date).add(dayCount, 'day').format('YYYY-MM-DD'),
 );
 
 /** Negative when `endDate` is before `startDate`. */

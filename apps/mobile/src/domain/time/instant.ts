@@ -1,4 +1,4 @@
-import { memoizeByKey } from '../common/memoize';
+import { memoizeByArguments } from '../common/memoize';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -18,7 +18,11 @@ export function toEpochMs(instant: Instant): number {
 }
 
 /** Cached, because formatting is slow and plans repeat the same few hundred instants. */
-export const toIsoString = memoizeByKey(toEpochMs, (instant) => new Date(instant).toISOString());
+const formatEpochMs = memoizeByArguments((epochMs: number) => new Date(epochMs).toISOString());
+
+export function toIsoString(instant: Instant): string {
+  return formatEpochMs(toEpochMs(instant));
+}
 
 /** Forecast hours are aligned to UTC, so they start at :30 local time in India. */
 export function floorToHour(instant: Instant): number {

@@ -5,7 +5,7 @@
  * on `formatToParts`, which mislabels "GMT+1" on iOS. `format()` without `timeZoneName` is correct
  * on both platforms.
  */
-import { memoizeByKey } from '../common/memoize';
+import { memoizeByArguments } from '../common/memoize';
 import { DAY_MS, MINUTE_MS, toEpochMs, type Instant } from './instant';
 
 /**
@@ -21,9 +21,8 @@ const OLDER_ZONE_NAMES = new Map([
   ['Pacific/Kanton', 'Pacific/Enderbury'],
 ]);
 
-const getFormatter = memoizeByKey(
-  (timezone: string) => timezone,
-  (timezone) =>
+const getFormatter = memoizeByArguments(
+  (timezone: string) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone: OLDER_ZONE_NAMES.get(timezone) ?? timezone,
       hour12: false,
@@ -51,9 +50,8 @@ function readOffsetMin(epochMs: number, timezone: string): number {
   return localMs / MINUTE_MS - Math.floor(epochMs / MINUTE_MS);
 }
 
-const getOffsetAtUtcMidnight = memoizeByKey(
-  (dayIndex: number, timezone: string) => `${timezone} ${dayIndex}`,
-  (dayIndex, timezone) => readOffsetMin(dayIndex * DAY_MS, timezone),
+const getOffsetAtUtcMidnight = memoizeByArguments((dayIndex: number, timezone: string) =>
+  readOffsetMin(dayIndex * DAY_MS, timezone),
 );
 
 /** Minutes east of UTC. Intl is slow, so only a UTC day with a transition is read per instant. */

@@ -1,4 +1,4 @@
-import { memoizeByKey } from '../common/memoize';
+import { memoizeByArguments } from '../common/memoize';
 import { addDays, type LocalDate } from './calendar';
 import { DAY_MS, MINUTE_MS, toEpochMs, type Instant, type Interval } from './instant';
 import { getZoneOffsetMin } from './zoneOffset';
@@ -38,9 +38,8 @@ export function getLocalDate(instant: Instant, timezone: string): LocalDate {
  * Epoch milliseconds of a local date and time. A time that occurs twice resolves to its first
  * occurrence; a time that a transition skips moves forward by the length of the gap.
  */
-export const resolveLocalTime = memoizeByKey(
-  (date: LocalDate, time: LocalTime, timezone: string) => `${timezone} ${date} ${time}`,
-  (date, time, timezone): number => {
+export const resolveLocalTime = memoizeByArguments(
+  (date: LocalDate, time: LocalTime, timezone: string): number => {
     const wallClockMs = Date.parse(`${date}T${time}:00Z`);
     const [beforeMs, afterMs] = [
       wallClockMs - getZoneOffsetMin(wallClockMs - DAY_MS, timezone) * MINUTE_MS,
@@ -53,9 +52,8 @@ export const resolveLocalTime = memoizeByKey(
 );
 
 /** The local date as an interval: 23 or 25 hours long when the clocks change. */
-export const getDayBounds = memoizeByKey(
-  (date: LocalDate, timezone: string) => `${timezone} ${date}`,
-  (date, timezone): Readonly<Interval> => ({
+export const getDayBounds = memoizeByArguments(
+  (date: LocalDate, timezone: string): Readonly<Interval> => ({
     startMs: resolveLocalTime(date, '00:00', timezone),
     endMs: resolveLocalTime(addDays(date, 1), '00:00', timezone),
   }),
