@@ -86,14 +86,14 @@ function createTimeFormatter({ t, locale, uses24HourClock, timezone }: Formatter
     /** A chart's axis label: "15" or "3 PM", with minutes in a half-hour zone. */
     formatAxisHour: (instant: Instant) => formatTime(instant).replace(':00', ''),
     /** "Today", "Tomorrow", a weekday within the week, or a date; capitalized, as a label. */
-    formatDayLabel(date: LocalDate, today: LocalDate): string {
+    formatDayLabel: (date: LocalDate, today: LocalDate): string => {
       const dayOffset = countDaysBetween(today, date);
       if (dayOffset === 0) return t('common.today');
       if (dayOffset === 1) return t('common.tomorrow');
       return capitalizeText(formatDate(date, dayOffset > 1 && dayOffset < 7 ? 'weekday' : 'short'));
     },
     /** "Updated 7 h ago". */
-    formatUpdateAge(ageMs: number): string {
+    formatUpdateAge: (ageMs: number): string => {
       const ageMin = Math.floor(ageMs / MINUTE_MS);
       if (ageMin < 1) return t('common.updated.justNow');
       if (ageMin >= MINUTES_PER_DAY) {
