@@ -57,7 +57,13 @@ export const scenePalettes = {
     wetSand: '#DDCBA6',
   },
   night: { ...NIGHT_GROUND, skyTop: '#071427', skyBottom: '#1B3D5C' },
-  darkDay: { ...NIGHT_GROUND, skyTop: '#0B2740', skyBottom: '#27607A', headland: '#1A4860' },
+  darkDay: {
+    ...NIGHT_GROUND,
+    skyTop: '#0B2740',
+    skyBottom: '#27607A',
+    headland: '#1A4860',
+    cloud: '#9DB9C8',
+  },
   darkOvercast: { ...NIGHT_GROUND, skyTop: '#0D1A26', skyBottom: '#283D4E' },
 } satisfies Record<string, ScenePalette>;
 
